@@ -1,0 +1,23 @@
+import { useId, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { GRADIENTS } from './colors';
+
+/** Fills its parent. Content above it uses the `onGradient` colors. */
+export function GradientBackground({ tone }: { tone: keyof typeof GRADIENTS }): ReactElement {
+  const gradientId = useId();
+  const [startColor, endColor] = GRADIENTS[tone];
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: endColor }]}>
+      <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
+            <Stop offset="0" stopColor={startColor} />
+            <Stop offset="1" stopColor={endColor} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="1" height="1" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}

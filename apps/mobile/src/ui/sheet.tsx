@@ -1,0 +1,86 @@
+import { BottomSheet } from '@expo/ui/community/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column } from './flex';
+import { Text } from './text';
+import { useColors } from './theme';
+import { RADIUS, SPACING } from './tokens';
+
+/** The drag handle, and the strip of the screen that stays visible above the sheet. */
+const RESERVED_TOP_HEIGHT = 56;
+
+interface SheetProps {
+  isOpen: boolean;
+  /** Called when the user dismisses the sheet, and again harmlessly after `isOpen` turns false. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The system's bottom sheet, as high as its content. Its child is a `SheetContent`. */
+export function Sheet({ isOpen, onClose, children }: SheetProps): ReactElement {
+  const colors = useColors();
+  return (
+    <BottomSheet
+      index={isOpen ? 0 : -1}
+      onClose={onClose}
+      enablePanDownToClose
+      backgroundStyle={[styles.background, { backgroundColor: colors.background }]}
+    >
+      {children}
+    </BottomSheet>
+  );
+}
+
+interface SheetContentProps {
+  title: string;
+  subtitle?: string;
+  /** The actions. They stay visible while the body scrolls. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function SheetContent({ title, subtitle, footer, children }: SheetContentProps): ReactElement {
+  const { height: windowHeight } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  // The system moves the sheet above the keyboard, so the content must fit in the remaining height.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const maxHeight = windowHeight - insets.top - RESERVED_TOP_HEIGHT - Math.max(keyboardHeight, insets.bottom);
+  return (
+    <Column style={{ maxHeight }}>
+      <ScrollView
+        nestedScrollEnabled
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={styles.body}
+      >
+        <Column style={styles.header}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="secondary" color="textMuted">
+              {subtitle}
+            </Text>
+          )}
+        </Column>
+        {children}
+      </ScrollView>
+      {footer !== undefined && (
+        <Column gap="sm" style={styles.footer}>
+          {footer}
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { paddingHorizontal: 0, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  scrollView: { flexGrow: 0 },
+  body: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  header: { gap: 2, padding: SPACING.xs },
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+});

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native';
+import { ListRow, type ListRowProps } from './list-row';
+import { useColors } from './theme';
+
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
+  const colors = useColors();
+  return (
+    <ListRow
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          onValueChange={onChange}
+          hitSlop={12}
+          trackColor={{ false: colors.controlBorder, true: colors.accent }}
+          thumbColor={colors.onGradient}
+        />
+      }
+      {...rowProps}
+    />
+  );
+}
