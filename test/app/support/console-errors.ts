@@ -1,0 +1,15 @@
+import { format } from 'node:util';
+
+const errorMessages: string[] = [];
+
+console.error = (...values) => errorMessages.push(format(...values));
+
+/** Returns the errors logged so far and clears them. A test that expects a console error asserts on the result. */
+export function takeConsoleErrors(): string[] {
+  return errorMessages.splice(0);
+}
+
+afterEach(() => {
+  const messages = takeConsoleErrors();
+  if (messages.length > 0) throw new Error(`console.error was called:\n\n${messages.join('\n\n')}`);
+});
