@@ -1,0 +1,11 @@
+export const MAX_MESSAGE_BYTES = 256 * 1024;
+
+export const MACHINE_TOPICS = ['telemetry', 'configuration', 'cycles', 'command-results'] as const;
+export type MachineTopic = (typeof MACHINE_TOPICS)[number];
+
+export const SERVER_TOPICS = ['commands', 'errors'] as const;
+export type ServerTopic = (typeof SERVER_TOPICS)[number];
+
+export function getTopicPath(serial: string, topic: MachineTopic | ServerTopic | '#'): string {
+  return `machines/${serial}/${topic}`;
+}
