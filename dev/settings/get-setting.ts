@@ -7,7 +7,7 @@ export const REPOSITORY_DIRECTORY = join(import.meta.dirname, '..', '..');
 const DEFAULTS_FILE = join(import.meta.dirname, 'defaults.env');
 
 function readEnvFile(path: string): NodeJS.Dict<string> {
-  return existsSync(path) ? (parseEnv(readFileSync(path, 'utf8')) as NodeJS.Dict<string>) : {};
+  return existsSync(path) ? parseEnv(readFileSync(path, 'utf8')) : {};
 }
 
 /** Returns the first non-empty value from the environment, `.env` and `defaults.env`. */
