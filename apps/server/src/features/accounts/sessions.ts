@@ -1,0 +1,114 @@
+import type { Role, Session, User } from '@dishwasher/domain/accounts/account-schemas';
+import { ApplicationError } from '@dishwasher/domain/errors/application-error';
+import { jwtVerify, SignJWT } from 'jose';
+import type { Selectable } from 'kysely';
+import type { Transaction } from '../../database/connection';
+import { emitSignals } from '../../database/signals';
+import type { Tables } from '../../database/tables';
+import type { Dependencies } from '../../dependencies';
+
+const SESSION_TIMEOUT_MS = 90 * 86_400_000;
+/** `lastUsedAt` is rewritten at most this often, so that reads stay reads. */
+const EXTENSION_INTERVAL_MS = 3_600_000;
+
+export interface Caller {
+  sessionId: string;
+  user: User;
+}
+
+export function toUser(row: Selectable<Tables['activeUsers']>): User {
+  const {
+    id,
+    email,
+    name,
+    role,
+    company,
+    certificationNo,
+    isEmailVerified,
+    temperatureUnit,
+    disabledPushTemplates,
+  } = row;
+  const createdAt = row.createdAt.toISOString();
+  return {
+    id,
+    email,
+    name,
+    role,
+    company,
+    certificationNo,
+    isEmailVerified,
+    temperatureUnit,
+    disabledPushTemplates,
+    createdAt,
+  };
+}
+
+/** Sessions last used at or before the returned time have ended. */
+export function getSessionCutoff(now: Date): Date {
+  return new Date(now.getTime() - SESSION_TIMEOUT_MS);
+}
+
+export async function createSession(
+  transaction: Transaction,
+  { clock, config }: Dependencies<'clock' | 'config'>,
+  user: User,
+): Promise<Session> {
+  const { id } = await transaction
+    .insertInto('sessions')
+    .values({ userId: user.id, lastUsedAt: clock.getTime() })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  const token = await new SignJWT({ sid: id })
+    .setProtectedHeader({ alg: 'HS256' })
+    .sign(Buffer.from(config.sessionSecret));
+  return { token, user };
+}
+
+export async function authenticateToken(
+  { clock, config, database }: Dependencies<'clock' | 'config' | 'database'>,
+  token: string,
+): Promise<Caller> {
+  const { payload } = await jwtVerify<{ sid: string }>(token, Buffer.from(config.sessionSecret), {
+    algorithms: ['HS256'],
+  }).catch(() => {
+    throw new ApplicationError('sessionInvalid', 'the bearer token is missing or invalid');
+  });
+  const now = clock.getTime();
+  const row = await database
+    .selectFrom('sessions')
+    .innerJoin('activeUsers', 'activeUsers.id', 'sessions.userId')
+    .selectAll('activeUsers')
+    .select('sessions.lastUsedAt')
+    .where('sessions.id', '=', payload.sid)
+    .where('sessions.lastUsedAt', '>', getSessionCutoff(now))
+    .executeTakeFirst();
+  if (row === undefined) throw new ApplicationError('sessionInvalid', `session ${payload.sid} has ended`);
+
+  if (now.getTime() - row.lastUsedAt.getTime() >= EXTENSION_INTERVAL_MS) {
+    await database.updateTable('sessions').set({ lastUsedAt: now }).where('id', '=', payload.sid).execute();
+  }
+  return { sessionId: payload.sid, user: toUser(row) };
+}
+
+export function assertRole(user: User, role: Role): void {
+  if (user.role !== role)
+    throw new ApplicationError('roleNotAllowed', `role ${user.role} is not allowed; expected ${role}`);
+}
+
+export async function endSession(transaction: Transaction, { sessionId, user }: Caller): Promise<void> {
+  await transaction.deleteFrom('sessions').where('id', '=', sessionId).execute();
+  await emitSignals(transaction, [{ type: 'sessionsEnded', userId: user.id }]);
+}
+
+export async function endUserSessions(
+  transaction: Transaction,
+  userId: string,
+  retainedSessionId?: string,
+): Promise<void> {
+  await transaction
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', 'is distinct from', retainedSessionId ?? null)
+    .execute();
+  await emitSignals(transaction, [{ type: 'sessionsEnded', userId }]);
+}

@@ -1,0 +1,57 @@
+import { ApplicationError } from '@dishwasher/domain/errors/application-error';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { SignalListener } from '../database/signal-listener';
+import type { ServerDependencies } from '../dependencies';
+import { registerEventsRoute } from '../websocket/events-route';
+import { handleError } from './handle-error';
+import { createHealthRoutes } from './health-routes';
+import { registerRoute } from './register-route';
+import { ROUTES } from './routes';
+
+const MAX_BODY_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 30_000;
+
+export async function buildHttpServer(
+  dependencies: ServerDependencies,
+  signalListener: SignalListener,
+): Promise<FastifyInstance> {
+  const { config } = dependencies;
+  const loggerInstance: FastifyBaseLogger = dependencies.logger;
+  const app = Fastify({
+    loggerInstance,
+    https: config.tls ?? null,
+    trustProxy: config.trustedProxy,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    exposeHeadRoutes: false,
+    frameworkErrors: handleError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(({ method, url }) => {
+    throw new ApplicationError('notFound', `no route matches ${method} ${url}`);
+  });
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  await app.register(helmet);
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Dishwasher Remote Control', version: '1' },
+      components: { securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  await registerEventsRoute(app, dependencies, signalListener);
+  for (const route of [...ROUTES, ...createHealthRoutes(signalListener)])
+    registerRoute(app, dependencies, route);
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  return app;
+}
