@@ -1,0 +1,1 @@
+export { MainTabsLayout as default } from '../../../features/navigation/main-tabs-layout';

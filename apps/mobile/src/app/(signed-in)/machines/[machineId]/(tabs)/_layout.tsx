@@ -1,0 +1,1 @@
+export { MachineTabsLayout as default } from '../../../../../features/machines/machine-tabs-layout';

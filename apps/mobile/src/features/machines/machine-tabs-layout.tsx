@@ -1,0 +1,51 @@
+import { useRouter } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useMachineQuery } from '../../api/machine-queries';
+import { QueryView } from '../../shared/query-view';
+import { Screen } from '../../ui/screen';
+import { TabStrip } from '../../ui/tab-strip';
+import { MachineHeader } from './machine-header';
+import { StatusSkeleton } from './status-skeleton';
+import { useMachineId } from './use-machine-id';
+
+/** Each key is a route in `app/(signed-in)/machines/[machineId]/(tabs)`. */
+const MACHINE_TABS = [{ key: 'index', label: 'Status' }];
+
+export function MachineTabsLayout(): ReactElement {
+  const router = useRouter();
+  const machineId = useMachineId();
+  const query = useMachineQuery(machineId, ({ activeAlarms }) => activeAlarms.length);
+
+  function openTab(key: string): void {
+    router.navigate(key === 'index' ? `/machines/${machineId}` : `/machines/${machineId}/${key}`);
+  }
+
+  return (
+    <Screen>
+      <MachineHeader machineId={machineId} />
+      <QueryView query={query} skeleton={<StatusSkeleton />} isBannerHidden>
+        {(alarmCount) => (
+          <Tabs
+            backBehavior="none"
+            screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
+            tabBar={({ state }) => (
+              <TabStrip
+                tabs={MACHINE_TABS.map((tab) => ({
+                  ...tab,
+                  badgeCount: tab.key === 'alarms' ? alarmCount : 0,
+                }))}
+                selectedKey={state.routes[state.index]?.name}
+                onSelect={openTab}
+              />
+            )}
+          >
+            {MACHINE_TABS.map(({ key }) => (
+              <Tabs.Screen key={key} name={key} />
+            ))}
+          </Tabs>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

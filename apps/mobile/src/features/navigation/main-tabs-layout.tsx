@@ -1,0 +1,19 @@
+import { Tabs } from 'expo-router/js-tabs';
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import type { ReactElement } from 'react';
+import { BottomTabBar, type BottomTab } from './bottom-tab-bar';
+
+export function MainTabsLayout(): ReactElement {
+  const tabs: BottomTab[] = [
+    { routeName: 'index', label: 'Machines', icon: LayoutGrid },
+    { routeName: 'profile', label: 'Profile', icon: CircleUserRound },
+  ];
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <BottomTabBar tabs={tabs} {...props} />}>
+      {tabs.map(({ routeName }) => (
+        <Tabs.Screen key={routeName} name={routeName} />
+      ))}
+    </Tabs>
+  );
+}

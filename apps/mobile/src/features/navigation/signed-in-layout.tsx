@@ -1,0 +1,33 @@
+import { Stack, useGlobalSearchParams, usePathname, useRouter, type Href } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useRuntime } from '../../api/runtime-context';
+import { useStore } from '../../api/store';
+import { UserContext } from '../../api/user-context';
+import { usePendingTarget } from './pending-target';
+
+export function SignedInLayout(): ReactElement {
+  const session = useStore(useRuntime().session);
+  const [wasOpenedWithoutSession] = useState(session.status !== 'signedIn');
+  if (session.status !== 'signedIn') return <SignInRedirect keepsTarget={wasOpenedWithoutSession} />;
+  return (
+    <UserContext value={session.user}>
+      <Stack screenOptions={{ headerShown: false }} />
+    </UserContext>
+  );
+}
+
+/** After a sign-out the target is dropped, because the next user may be somebody else. */
+function SignInRedirect({ keepsTarget }: { keepsTarget: boolean }): null {
+  const router = useRouter();
+  const pendingTarget = usePendingTarget();
+  const pathname = usePathname();
+  const params = useGlobalSearchParams();
+  const [target] = useState<Href | null>(keepsTarget ? { pathname, params } : null);
+
+  useEffect(() => {
+    pendingTarget.setState(target);
+    router.dismissTo('/sign-in');
+  }, [pendingTarget, router, target]);
+
+  return null;
+}
