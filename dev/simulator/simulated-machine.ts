@@ -45,7 +45,12 @@ export class SimulatedMachine {
   async update(change: (state: MachineState, nowMs: number) => void): Promise<void> {
     this.advanceToClock();
     change(this.state, this.getNowMs());
-    await this.enqueueReport({ isTelemetryForced: true });
+    await this.report();
+  }
+
+  /** Publishes the current state even if no telemetry is due. */
+  report(): Promise<void> {
+    return this.enqueueReport({ isTelemetryForced: true });
   }
 
   async stop(): Promise<void> {

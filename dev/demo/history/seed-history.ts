@@ -1,0 +1,52 @@
+import { cycleMessageSchema } from '@dishwasher/domain/protocol/message-schemas';
+import { storeCycles } from '@dishwasher/server/features/haccp/store-cycles';
+import { lockMachine } from '@dishwasher/server/features/machines/machine-access';
+import type { HistoryOptions } from '../../control/control-schemas';
+import type { BackendContext } from '../../server/backend-context';
+import type { SimulatedMachine } from '../../simulator/simulated-machine';
+import { backdateOwnership } from '../backdate-machine';
+import { getPairedMachineRow } from '../get-machine-row';
+import { simulateHistory } from './simulate-history';
+
+const SECONDS_PER_DAY = 86_400;
+const CYCLE_BATCH_SIZE = 2_000;
+
+/**
+ * Stores simulated history through the server's own `storeCycles`, which judges each record. Its cycle numbers
+ * continue the machine's counter, so call it before the machine runs or publishes any cycle.
+ */
+export async function seedHistory(
+  context: BackendContext,
+  machine: SimulatedMachine,
+  options: HistoryOptions,
+): Promise<void> {
+  const { clock, database } = context;
+  const {
+    id: machineId,
+    serial,
+    ownerId,
+    timeZone,
+  } = await getPairedMachineRow(database, machine.state.serial);
+  await backdateOwnership(database, serial, options.dayCount * SECONDS_PER_DAY);
+  const history = simulateHistory(machine.state, { ...options, timeZone, nowMs: clock.getTime().getTime() });
+  const messages = history.cycles.map((cycle) => cycleMessageSchema.parse(cycle));
+
+  await database.transaction().execute(async (transaction) => {
+    await lockMachine(transaction, machineId);
+    for (let index = 0; index < messages.length; index += CYCLE_BATCH_SIZE) {
+      await storeCycles(transaction, context, machineId, messages.slice(index, index + CYCLE_BATCH_SIZE));
+    }
+    if (history.chemicalLevels.length > 0) {
+      await transaction
+        .insertInto('chemicalLevels')
+        .values(history.chemicalLevels.map((level) => ({ ...level, machineId })))
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    }
+    if (history.alarms.length > 0) {
+      const alarms = history.alarms.map((alarm) => ({ ...alarm, machineId, ownerId }));
+      await transaction.insertInto('alarms').values(alarms).execute();
+    }
+  });
+  await machine.report();
+}
