@@ -18,6 +18,8 @@ import {
 } from './phone-state';
 import { createStore, type Store } from './store';
 
+const BACKGROUND_SAVE_TIMEOUT_MS = 1000;
+
 interface FakePhoneOptions {
   apiUrl: string;
   initialState: Partial<PhoneState>;
@@ -72,6 +74,7 @@ export function createFakePhone(options: FakePhoneOptions): FakePhone {
     stubResponses: (pattern, status, body) => addRequestRule({ pattern, action: 'respond', status, body }),
     resetRequests: () => state.setState({ requestRules: [] }),
     setForeground: (isForeground) => state.setState({ isForeground }),
+    suspendApp: () => suspendApp(state),
     setPermission: (name, status) => setPermission(state, name, status),
     setPromptAnswer: (name, answer) =>
       state.setState({ promptAnswers: { ...state.getState().promptAnswers, [name]: answer } }),
@@ -91,4 +94,13 @@ export function createFakePhone(options: FakePhoneOptions): FakePhone {
   };
 
   return { device, controls, transport, state, activity };
+}
+
+function suspendApp(state: Store<PhoneState>): Promise<void> {
+  const { storage: previousStorage } = state.getState();
+  state.setState({ isForeground: false });
+  return Promise.race([
+    state.waitUntil(({ storage }) => storage !== previousStorage),
+    new Promise<void>((resolve) => setTimeout(resolve, BACKGROUND_SAVE_TIMEOUT_MS)),
+  ]);
 }

@@ -27,6 +27,8 @@ export interface PhoneControls {
   /** Removes every request rule and sends the held requests. */
   resetRequests: () => void;
   setForeground: (isForeground: boolean) => void;
+  /** Sends the app to the background and waits for it to save, as a phone does before it terminates an app. */
+  suspendApp: () => Promise<void>;
   setPermission: (name: PermissionName, status: PermissionStatus) => void;
   setPromptAnswer: (name: PermissionName, answer: 'granted' | 'denied') => void;
   setLocationMode: (locationMode: LocationMode) => void;

@@ -31,6 +31,7 @@ function createProject({
     ],
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [
+      require.resolve('./support/node-transport.ts'),
       require.resolve('./support/native-mocks.ts'),
       require.resolve('./support/console-errors.ts'),
     ],

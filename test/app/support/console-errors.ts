@@ -1,8 +1,8 @@
-import { format } from 'node:util';
+import { formatWithOptions } from 'node:util';
 
 const errorMessages: string[] = [];
 
-console.error = (...values) => errorMessages.push(format(...values));
+console.error = (...values) => errorMessages.push(formatWithOptions({ depth: 0 }, ...values));
 
 /** Returns the errors logged so far and clears them. A test that expects a console error asserts on the result. */
 export function takeConsoleErrors(): string[] {

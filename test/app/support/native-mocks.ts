@@ -23,3 +23,8 @@ jest.mock('expo-linking', () => ({
   getLinkingURL: jest.fn(),
   createURL: (path: string) => `dishwasher-remote://${path}`,
 }));
+
+// Gesture Handler binds to the worklets UI runtime at import, and Jest has no such runtime.
+jest.mock('react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings', () => ({
+  installUIRuntimeBindings: jest.fn(),
+}));

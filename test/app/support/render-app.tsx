@@ -8,8 +8,9 @@ import type { PhoneControls } from '../../../dev/fake-device/phone-controls';
 import { INITIAL_PHONE_ACTIVITY, type PhoneState } from '../../../dev/fake-device/phone-state';
 import type { Account } from '../../fixtures/fixtures';
 import { createSignedInState } from '../../fixtures/signed-in-state';
-import { backend, nodeTransport } from './backend';
+import { backend } from './backend';
 import { createMemoryFileStore } from './memory-file-store';
+import { nodeTransport } from './node-transport';
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -42,11 +43,11 @@ export async function renderApp({ account, path, preparePhone }: RenderOptions =
 
   return {
     phone,
-    quitApp: () => screen.unmount(),
+    quitApp: () => quitApp(phone),
     launchApp: (launchPath?: string) => launchApp(fakePhone, launchPath),
     /** Discards the app's memory and keeps its storage, files and the phone's settings. */
     async restartApp(launchPath?: string) {
-      await screen.unmount();
+      await quitApp(phone);
       await launchApp(fakePhone, launchPath);
     },
     /** Waits for the scanner to be on screen. */
@@ -61,11 +62,17 @@ export async function renderApp({ account, path, preparePhone }: RenderOptions =
   };
 }
 
-async function launchApp({ device, activity }: FakePhone, path = '/') {
+async function quitApp(phone: PhoneControls) {
+  await phone.suspendApp();
+  await screen.unmount();
+}
+
+async function launchApp({ device, controls, activity }: FakePhone, path = '/') {
   const url = `dishwasher-remote://${path}`;
   jest.mocked(getLinkingURL).mockReturnValue(url);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
 
+  controls.setForeground(true);
   activity.setState(INITIAL_PHONE_ACTIVITY);
   await render(<App device={device} />);
   await waitFor(() => expect(activity.getState().isSplashScreenVisible).toBe(false));

@@ -1,6 +1,8 @@
 import './panel.css';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
 import { type ReactElement, useState } from 'react';
+import { FONT_FILES } from '../../../../apps/mobile/src/ui/typography';
 import type { BrowserPhone } from '../phone/browser-phone';
 import { MachineSection } from './machine-section';
 import { EmailSection, PushSection } from './message-sections';
@@ -12,6 +14,7 @@ const queryClient = new QueryClient({
 
 export function PanelPage(): ReactElement {
   const [phone, setPhone] = useState<BrowserPhone>();
+  useFonts(FONT_FILES);
 
   return (
     <main className="panel-page">

@@ -18,7 +18,9 @@
   padding: 0 24px;
   background: var(--page);
   color: var(--text);
-  font: 14px/20px system-ui;
+  font:
+    14px/20px Inter_400Regular,
+    system-ui;
 
   @media (prefers-color-scheme: dark) {
     --page: #050a0e;
@@ -54,6 +56,14 @@
   header {
     grid-column: 1 / -1;
     margin: 8px 4px 16px;
+  }
+
+  h1,
+  h2,
+  strong,
+  button.primary {
+    font-family: Inter_600SemiBold, system-ui;
+    font-weight: normal;
   }
 
   h1 {
@@ -99,7 +109,7 @@
   }
 
   select {
-    min-width: 124px;
+    min-width: 132px;
   }
 
   button:hover {
@@ -109,7 +119,6 @@
   button.primary {
     background: var(--accent);
     color: var(--on-accent);
-    font-weight: 600;
   }
 
   input[role='switch'] {

@@ -31,7 +31,7 @@ export function PhoneSection({ phone }: { phone: BrowserPhone }): ReactElement {
   const { controls } = phone;
 
   function reinstallApp(): void {
-    void controls.uninstallApp().then(phone.quitApp);
+    void controls.suspendApp().then(controls.uninstallApp).then(phone.quitApp);
   }
 
   return (

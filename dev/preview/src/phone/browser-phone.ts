@@ -50,7 +50,7 @@ export function createBrowserPhone(): BrowserPhone {
     },
     quitApp() {
       sessionStorage.setItem(APP_STOPPED_KEY, 'true');
-      location.reload();
+      void phone.controls.suspendApp().then(() => location.reload());
     },
   };
 }

@@ -87,10 +87,16 @@ body > div[style*='safe-area-inset-top'] {
   padding: 22px 16px 16px;
   border: 0;
   border-radius: 30px;
-  background: Canvas;
+  background: #fff;
   color: CanvasText;
-  font: 15px/20px system-ui;
+  font:
+    15px/20px Inter_400Regular,
+    system-ui;
   pointer-events: auto;
+
+  @media (prefers-color-scheme: dark) {
+    background: #2c2c2e;
+  }
 
   &::backdrop {
     background: rgb(0 0 0 / 45%);
@@ -98,8 +104,9 @@ body > div[style*='safe-area-inset-top'] {
 
   h2 {
     margin: 0 8px 6px;
-    font-size: 17px;
-    line-height: 22px;
+    font:
+      17px/22px Inter_600SemiBold,
+      system-ui;
   }
 
   p {
@@ -122,7 +129,9 @@ body > div[style*='safe-area-inset-top'] {
     outline: 0;
     background: rgb(128 128 128 / 18%);
     color: inherit;
-    font: 600 16px system-ui;
+    font:
+      16px Inter_600SemiBold,
+      system-ui;
     white-space: nowrap;
     cursor: pointer;
   }
