@@ -23,6 +23,11 @@ export interface TextFieldProps extends FieldProps, Omit<ComponentProps<typeof T
   kind?: keyof typeof INPUT_PRESETS;
 }
 
+/** Makes the keyboard's return key move to the next field without closing the keyboard. */
+export function getNextFieldProps(focusNextField: () => void): Partial<TextFieldProps> {
+  return { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: focusNextField };
+}
+
 export function TextField({
   label,
   hint,

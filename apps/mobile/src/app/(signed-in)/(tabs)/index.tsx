@@ -1,0 +1,1 @@
+export { MachineListScreen as default } from '../../../features/machines/machine-list-screen';

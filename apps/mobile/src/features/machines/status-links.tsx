@@ -1,0 +1,18 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import type { CachedMachine } from '../../api/machine-cache';
+import { ListGroup } from '../../ui/list-group';
+import { ListRow } from '../../ui/list-row';
+
+export function StatusLinks({ machine }: { machine: CachedMachine }): ReactElement {
+  return (
+    <ListGroup>
+      <ListRow
+        icon={Info}
+        tone="neutral"
+        title={machine.modelName}
+        subtitle={`Serial number ${machine.serial}`}
+      />
+    </ListGroup>
+  );
+}

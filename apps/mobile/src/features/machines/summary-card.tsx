@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { formatNumber } from '../../format/numbers';
+import { Card } from '../../ui/card';
+import type { ColorName } from '../../ui/colors';
+import { Column, Row } from '../../ui/flex';
+import { Text } from '../../ui/text';
+import type { MachineOverview } from './machine-overview';
+
+export function SummaryCard({ overviews }: { overviews: MachineOverview[] }): ReactElement {
+  function sumToday(count: 'cycleCount' | 'passedCount' | 'failedCount'): number {
+    return overviews.reduce((sum, { today }) => sum + today[count], 0);
+  }
+
+  const judgedCount = sumToday('passedCount') + sumToday('failedCount');
+  // Rounded down, so that a day with a failure never shows 100%.
+  const passPercent =
+    judgedCount === 0 ? null : Math.floor((sumToday('passedCount') * 1000) / judgedCount) / 10;
+  const attentionCount = overviews.filter(({ needsAttention }) => needsAttention).length;
+  return (
+    <Card>
+      <Row gap="sm" align="flex-start">
+        <SummaryFigure label="Cycles today" value={formatNumber(sumToday('cycleCount'))} />
+        <SummaryFigure
+          label="HACCP passed"
+          value={formatNumber(passPercent, 1)}
+          unit={passPercent === null ? undefined : '%'}
+        />
+        <SummaryFigure
+          label={attentionCount === 1 ? 'Needs attention' : 'Need attention'}
+          value={formatNumber(attentionCount)}
+          color={attentionCount > 0 ? 'critical' : 'text'}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+interface SummaryFigureProps {
+  label: string;
+  value: string;
+  unit?: string;
+  color?: ColorName;
+}
+
+function SummaryFigure({ label, value, unit, color }: SummaryFigureProps): ReactElement {
+  return (
+    <Column accessible flex={1}>
+      <Text variant="metric" color={color} numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+        {unit !== undefined && (
+          <Text variant="secondary" weight="medium" color="textMuted" style={{ lineHeight: undefined }}>
+            {unit}
+          </Text>
+        )}
+      </Text>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+    </Column>
+  );
+}
