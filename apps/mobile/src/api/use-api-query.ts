@@ -22,7 +22,7 @@ export function useApiQuery<E extends Endpoint>(
 ): UseQueryResult<EndpointResponse<E>> {
   const runtime = useRuntime();
   return useQuery({
-    queryKey: getQueryKey(resource, endpoint, input) as readonly unknown[],
+    queryKey: getQueryKey(resource, endpoint, input),
     queryFn: () => callEndpoint(runtime, endpoint, input),
     ...options,
   });

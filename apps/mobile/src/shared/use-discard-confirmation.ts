@@ -1,4 +1,5 @@
 import { usePreventRemove } from 'expo-router';
+import { useState } from 'react';
 import { useDevice } from '../device/device-context';
 
 /**
@@ -7,20 +8,20 @@ import { useDevice } from '../device/device-context';
  */
 export function useDiscardConfirmation(hasUnsavedChanges: boolean): () => void {
   const { system } = useDevice();
-  const allowLeaving = usePreventRemove(hasUnsavedChanges, ({ repeat }) => {
-    void system
-      .requestConfirmation({
-        title: 'Discard what you entered?',
-        message: 'It hasn’t been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      })
-      .then((isConfirmed) => {
-        if (!isConfirmed) return;
-        allowLeaving();
-        repeat();
-      });
-  });
-  return allowLeaving;
+  const [isDiscarded, setIsDiscarded] = useState(false);
+
+  async function confirmDiscard(repeatNavigation: () => void): Promise<void> {
+    const isConfirmed = await system.requestConfirmation({
+      title: 'Discard what you entered?',
+      message: 'It hasn’t been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    setIsDiscarded(true);
+    repeatNavigation();
+  }
+
+  return usePreventRemove(hasUnsavedChanges && !isDiscarded, ({ repeat }) => void confirmDiscard(repeat));
 }
