@@ -3,7 +3,7 @@ import { z } from 'zod';
 // PostgreSQL rejects NUL and unpaired surrogates. With the u flag, the range matches no valid pair.
 const STORABLE_TEXT_PATTERN = /^[^\0\uD800-\uDFFF]*$/u;
 
-export const idSchema = z.uuid();
+export const idSchema = z.uuid().toLowerCase();
 
 /** An instant in ISO 8601, in UTC. */
 export const timeSchema = z.iso.datetime();

@@ -6,6 +6,6 @@ export type MachineTopic = (typeof MACHINE_TOPICS)[number];
 export const SERVER_TOPICS = ['commands', 'errors'] as const;
 export type ServerTopic = (typeof SERVER_TOPICS)[number];
 
-export function getTopicPath(serial: string, topic: MachineTopic | ServerTopic | '#'): string {
+export function getTopicPath(serial: string, topic: string): string {
   return `machines/${serial}/${topic}`;
 }

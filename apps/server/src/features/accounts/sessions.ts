@@ -1,7 +1,7 @@
 import type { Role, Session, User } from '@dishwasher/domain/accounts/account-schemas';
 import { ApplicationError } from '@dishwasher/domain/errors/application-error';
 import { jwtVerify, SignJWT } from 'jose';
-import type { Selectable } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 import type { Transaction } from '../../database/connection';
 import { emitSignals } from '../../database/signals';
 import type { Tables } from '../../database/tables';
@@ -88,6 +88,20 @@ export async function authenticateToken(
     await database.updateTable('sessions').set({ lastUsedAt: now }).where('id', '=', payload.sid).execute();
   }
   return { sessionId: payload.sid, user: toUser(row) };
+}
+
+/** Returns those of `sessionIds` that have not ended. */
+export async function listActiveSessionIds(
+  { clock, database }: Dependencies<'clock' | 'database'>,
+  sessionIds: string[],
+): Promise<Set<string>> {
+  const rows = await database
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sql<string>`any(${sessionIds})`)
+    .where('lastUsedAt', '>', getSessionCutoff(clock.getTime()))
+    .execute();
+  return new Set(rows.map(({ id }) => id));
 }
 
 export function assertRole(user: User, role: Role): void {

@@ -1,0 +1,85 @@
+import { listDays } from '@dishwasher/domain/time/days';
+import { sql } from 'kysely';
+import type { Transaction } from '../../database/connection';
+import { getDayAtSite, getTimeRange } from '../../time/site-time';
+import type { OwnedMachine } from '../machines/machine-access';
+
+/** Recomputes the `cycle_days` rows of a locked machine for the days that contain `times`. */
+export async function refreshCycleDays(
+  transaction: Transaction,
+  machine: OwnedMachine,
+  times: Date[],
+): Promise<void> {
+  await aggregateDays(transaction, machine, [
+    ...new Set(times.map((time) => getDayAtSite(time, machine.timeZone))),
+  ]);
+}
+
+/** Recomputes all `cycle_days` rows of a locked machine, after its owner or time zone has changed. */
+export async function rebuildCycleDays(transaction: Transaction, machine: OwnedMachine): Promise<void> {
+  await transaction.deleteFrom('cycleDays').where('machineId', '=', machine.id).execute();
+  const { firstTime, lastTime } = await transaction
+    .selectFrom('cycles')
+    .select(({ fn }) => [
+      fn.min<Date | null>('startedAt').as('firstTime'),
+      fn.max<Date | null>('startedAt').as('lastTime'),
+    ])
+    .where((where) => where.and({ ownerId: machine.ownerId, machineId: machine.id }))
+    .executeTakeFirstOrThrow();
+  if (firstTime === null || lastTime === null) return;
+  await aggregateDays(
+    transaction,
+    machine,
+    listDays(getDayAtSite(firstTime, machine.timeZone), getDayAtSite(lastTime, machine.timeZone)),
+  );
+}
+
+/** The day bounds come from Node, so PostgreSQL needs no time zone data and cannot disagree with the API. */
+async function aggregateDays(transaction: Transaction, machine: OwnedMachine, days: string[]): Promise<void> {
+  if (days.length === 0) return;
+  const ranges = days.map((day) => getTimeRange({ from: day, to: day }, machine.timeZone));
+  const cyclesOfDay = sql`
+    cycles where owner_id = ${machine.ownerId} and machine_id = ${machine.id}
+      and started_at >= bounds.start_time and started_at < bounds.end_time
+  `;
+  await transaction
+    .deleteFrom('cycleDays')
+    .where('machineId', '=', machine.id)
+    .where('day', 'in', days)
+    .execute();
+  await sql`
+    insert into cycle_days (
+      machine_id, day, program_counts, cycle_count, passed_count, failed_count, incomplete_count, exempt_count,
+      uncorrected_count, missing_count, min_wash_temp_c, min_rinse_temp_c,
+      load_count, load_sum_pct, water_count, water_sum_l, energy_count, energy_sum_kwh
+    )
+    select ${machine.id}, bounds.day,
+      (
+        select jsonb_object_agg(program_name, cycle_count)
+        from (select program_name, count(*) as cycle_count from ${cyclesOfDay} group by program_name) as programs
+      ),
+      totals.*
+    from unnest(
+      ${days}::date[], ${ranges.map(({ start }) => start)}::timestamptz[], ${ranges.map(({ end }) => end)}::timestamptz[]
+    ) as bounds (day, start_time, end_time)
+    cross join lateral (
+      select
+        count(*),
+        count(*) filter (where result = 'pass'),
+        count(*) filter (where result = 'fail'),
+        count(*) filter (where result = 'incomplete'),
+        count(*) filter (where result = 'exempt'),
+        count(*) filter (
+          where result = 'fail' and not exists (select from corrective_actions where cycle_id = cycles.id)
+        ),
+        sum(missing_count_before),
+        min(min_wash_temp_c) filter (where result in ('pass', 'fail')),
+        min(min_rinse_temp_c) filter (where result in ('pass', 'fail')),
+        count(load_fill_pct), coalesce(sum(load_fill_pct), 0),
+        count(water_l), coalesce(sum(water_l), 0),
+        count(energy_kwh), coalesce(sum(energy_kwh), 0)
+      from ${cyclesOfDay}
+      having count(*) > 0
+    ) as totals
+  `.execute(transaction);
+}

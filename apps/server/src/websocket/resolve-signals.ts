@@ -1,0 +1,72 @@
+import type { LiveEvent } from '@dishwasher/domain/events/event-schemas';
+import { sql } from 'kysely';
+import type { Signal } from '../database/signals';
+import type { Dependencies } from '../dependencies';
+import { listCommands } from '../features/commands/command-queries';
+import { listMachineStates } from '../features/machines/machine-states';
+
+type ResolveDependencies = Dependencies<'clock' | 'database'>;
+
+export interface Delivery {
+  event: LiveEvent;
+  sessionIds: string[];
+}
+
+function getMachineIds(signal: Signal): string[] {
+  if (signal.type === 'telemetry') return signal.machineIds;
+  return 'machineId' in signal ? [signal.machineId] : [];
+}
+
+/** The access check of live events. Returns, by machine id, those of `sessionIds` that may read it now. */
+async function getAuthorizedSessions(
+  { database }: ResolveDependencies,
+  machineIds: string[],
+  sessionIds: string[],
+): Promise<Map<string, string[]>> {
+  const rows = await database
+    .selectFrom('machineAccess')
+    .innerJoin('sessions', 'sessions.userId', 'machineAccess.userId')
+    .select(['machineAccess.machineId', sql<string[]>`array_agg(sessions.id)`.as('sessionIds')])
+    .where('machineAccess.machineId', '=', sql<string>`any(${machineIds})`)
+    .where('sessions.id', '=', sql<string>`any(${sessionIds})`)
+    .groupBy('machineAccess.machineId')
+    .execute();
+  return new Map(rows.map((row) => [row.machineId, row.sessionIds]));
+}
+
+/** Turns machine signals into events with current data, in order, for those of `sessionIds` that have access. */
+export async function resolveMachineSignals(
+  dependencies: ResolveDependencies,
+  signals: Signal[],
+  sessionIds: string[],
+): Promise<Delivery[]> {
+  const machineIds = signals.flatMap(getMachineIds);
+  if (machineIds.length === 0) return [];
+  const sessionIdsByMachineId = await getAuthorizedSessions(dependencies, machineIds, sessionIds);
+  if (sessionIdsByMachineId.size === 0) return [];
+
+  const commandIds = signals.flatMap((signal) => ('commandId' in signal ? [signal.commandId] : []));
+  const [states, commands] = await Promise.all([
+    listMachineStates(dependencies, [...sessionIdsByMachineId.keys()]),
+    listCommands(dependencies.database, commandIds),
+  ]);
+
+  function createEvent(signal: Signal, machineId: string): LiveEvent | undefined {
+    if (signal.type === 'machineChanged') return signal;
+    if (signal.type === 'telemetry') {
+      const state = states.get(machineId);
+      return state && { type: 'telemetry', machineId, state };
+    }
+    const command = commands.find(({ id }) => 'commandId' in signal && id === signal.commandId);
+    return command && { type: 'command', machineId, command };
+  }
+
+  return signals.flatMap((signal) =>
+    getMachineIds(signal).flatMap((machineId) => {
+      const authorizedSessionIds = sessionIdsByMachineId.get(machineId);
+      if (authorizedSessionIds === undefined) return [];
+      const event = createEvent(signal, machineId);
+      return event === undefined ? [] : [{ event, sessionIds: authorizedSessionIds }];
+    }),
+  );
+}
