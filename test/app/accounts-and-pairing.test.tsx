@@ -1,6 +1,7 @@
 import { accountEndpoints } from '@dishwasher/domain/accounts/account-endpoints';
 import { machineEndpoints } from '@dishwasher/domain/machines/machine-endpoints';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { backend } from './support/backend';
 import { renderApp } from './support/render-app';
 import { fillFields, pressButton, signIn } from './support/user-actions';
@@ -97,6 +98,18 @@ describe('session', () => {
     await signIn(manager);
 
     expect(await screen.findByRole('button', { name: 'Start program' })).toBeOnTheScreen();
+  });
+
+  test('goes back from the target of a link to the machine list', async () => {
+    const { manager, machine } = await backend.createManagerWithMachine();
+    await renderApp({ path: `/machines/${machine.id}` });
+    await signIn(manager);
+    await screen.findByText('Detergent');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Cycles today')).toBeOnTheScreen();
+    expect(router.canGoBack()).toBe(false);
   });
 
   test('returns to sign-in when the server ends the session', async () => {

@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { createRuntime } from './api/runtime';
@@ -11,6 +11,7 @@ import { startRuntime } from './api/start-runtime';
 import { useStore } from './api/store';
 import type { Device } from './device/device';
 import { DeviceContext } from './device/device-context';
+import { ColorSchemeContext } from './ui/theme';
 import { FONT_FILES } from './ui/typography';
 
 const routeContext = require.context('./app', true, /\.tsx$/);
@@ -18,6 +19,7 @@ const routeContext = require.context('./app', true, /\.tsx$/);
 export function App({ device }: { device: Device }): ReactElement | null {
   const [runtime] = useState(() => createRuntime(device));
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const isRestoring = useStore(runtime.session).status === 'restoring';
   const isReady = !isRestoring && (areFontsLoaded || fontError !== null);
 
@@ -33,7 +35,9 @@ export function App({ device }: { device: Device }): ReactElement | null {
         <QueryClientProvider client={runtime.queryClient}>
           <GestureHandlerRootView style={styles.root}>
             <KeyboardProvider>
-              <ExpoRoot context={routeContext} />
+              <ColorSchemeContext value={colorScheme}>
+                <ExpoRoot context={routeContext} />
+              </ColorSchemeContext>
             </KeyboardProvider>
           </GestureHandlerRootView>
         </QueryClientProvider>

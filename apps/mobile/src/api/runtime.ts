@@ -2,6 +2,7 @@ import type { Session } from '@dishwasher/domain/accounts/account-schemas';
 import type { Command } from '@dishwasher/domain/commands/command-schemas';
 import type { MachineState } from '@dishwasher/domain/machines/machine-schemas';
 import { QueryClient } from '@tanstack/react-query';
+import type { Href } from 'expo-router';
 import type { Device } from '../device/device';
 import { createStore, type Store } from './store';
 
@@ -31,6 +32,8 @@ export interface Runtime {
   clockOffsetMs: Store<number>;
   telemetryByMachineId: Store<Record<string, TelemetryHistory>>;
   lastCommandUpdate: Store<Command | null>;
+  /** The target of a link that was opened without a session. Signing in continues there. */
+  pendingTarget: Store<Href | null>;
 }
 
 export function createRuntime(device: Device): Runtime {
@@ -56,6 +59,7 @@ export function createRuntime(device: Device): Runtime {
     clockOffsetMs: createStore(0),
     telemetryByMachineId: createStore({}),
     lastCommandUpdate: createStore<Command | null>(null),
+    pendingTarget: createStore<Href | null>(null),
   };
 }
 

@@ -8,7 +8,7 @@ import { useDevice } from '../device/device-context';
  */
 export function useDiscardConfirmation(hasUnsavedChanges: boolean): () => void {
   const { system } = useDevice();
-  const [isDiscarded, setIsDiscarded] = useState(false);
+  const [isLeaving, setIsLeaving] = useState(false);
 
   async function confirmDiscard(repeatNavigation: () => void): Promise<void> {
     const isConfirmed = await system.requestConfirmation({
@@ -19,9 +19,17 @@ export function useDiscardConfirmation(hasUnsavedChanges: boolean): () => void {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    setIsDiscarded(true);
+    setIsLeaving(true);
     repeatNavigation();
   }
 
-  return usePreventRemove(hasUnsavedChanges && !isDiscarded, ({ repeat }) => void confirmDiscard(repeat));
+  const disablePrevention = usePreventRemove(
+    hasUnsavedChanges && !isLeaving,
+    ({ repeat }) => void confirmDiscard(repeat),
+  );
+
+  return () => {
+    setIsLeaving(true);
+    disablePrevention();
+  };
 }

@@ -19,7 +19,7 @@ export function Metric({ value, unit, color }: MetricProps): ReactElement {
   return (
     <Text variant="metric" color={color}>
       {value}
-      {unit !== undefined && <Text color="textMuted" weight="medium">{` ${unit}`}</Text>}
+      {unit !== undefined && <Text color="textMuted" weight="medium" style={styles.unit}>{` ${unit}`}</Text>}
     </Text>
   );
 }
@@ -65,5 +65,7 @@ export function MetricCard({
 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: 0, paddingVertical: 14 },
+  // A nested line height would replace that of the figure and clip it.
+  unit: { lineHeight: undefined },
   label: { gap: SPACING.xs + 2 },
 });

@@ -12,7 +12,7 @@ import { RADIUS, SPACING } from './tokens';
 const TOAST_DURATION_MS = 5000;
 
 /** Clears the tab bar and an action bar. */
-const BOTTOM_OFFSET = 88;
+const BOTTOM_OFFSET = 84;
 
 interface Toast {
   message: string;

@@ -83,7 +83,7 @@ function getGradientTone(
 
 function describeCycle(machine: CachedMachine): string {
   const { cycleEndsAt, utcOffsetMinutes } = machine;
-  const endText = cycleEndsAt && `ends ${getSiteClock(cycleEndsAt, utcOffsetMinutes).format('HH:mm')}`;
+  const endText = cycleEndsAt && `ends\u00a0${getSiteClock(cycleEndsAt, utcOffsetMinutes).format('HH:mm')}`;
   return joinParts(getCurrentProgram(machine)?.name, endText);
 }
 

@@ -1,26 +1,20 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider, type Href } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
+import { use, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { createStore } from '../../api/store';
-import { useColors } from '../../ui/theme';
+import { ColorSchemeContext, useColors } from '../../ui/theme';
 import { ToastProvider } from '../../ui/toast';
-import { PendingTargetContext } from './pending-target';
 
 export function RootLayout(): ReactElement {
   const { background } = useColors();
-  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
-  const [pendingTarget] = useState(() => createStore<Href | null>(null));
+  const baseTheme = use(ColorSchemeContext) === 'dark' ? DarkTheme : DefaultTheme;
   return (
     <SafeAreaProvider>
       <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
-        <PendingTargetContext value={pendingTarget}>
-          <ToastProvider>
-            <StatusBar style="auto" />
-            <Stack screenOptions={{ headerShown: false, animation: 'fade', gestureEnabled: false }} />
-          </ToastProvider>
-        </PendingTargetContext>
+        <ToastProvider>
+          <StatusBar style="auto" />
+          <Stack screenOptions={{ headerShown: false, animation: 'fade', gestureEnabled: false }} />
+        </ToastProvider>
       </ThemeProvider>
     </SafeAreaProvider>
   );

@@ -3,7 +3,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useRuntime } from '../../api/runtime-context';
 import { useStore } from '../../api/store';
 import { UserContext } from '../../api/user-context';
-import { usePendingTarget } from './pending-target';
 
 export function SignedInLayout(): ReactElement {
   const session = useStore(useRuntime().session);
@@ -19,7 +18,7 @@ export function SignedInLayout(): ReactElement {
 /** After a sign-out the target is dropped, because the next user may be somebody else. */
 function SignInRedirect({ keepsTarget }: { keepsTarget: boolean }): null {
   const router = useRouter();
-  const pendingTarget = usePendingTarget();
+  const { pendingTarget } = useRuntime();
   const pathname = usePathname();
   const params = useGlobalSearchParams();
   const [target] = useState<Href | null>(keepsTarget ? { pathname, params } : null);

@@ -2,12 +2,11 @@ import { Stack, useRouter } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useRuntime } from '../../api/runtime-context';
 import { useStore } from '../../api/store';
-import { usePendingTarget } from './pending-target';
 
 export function SignedOutLayout(): ReactElement {
   const router = useRouter();
-  const pendingTarget = usePendingTarget();
-  const isSignedIn = useStore(useRuntime().session).status === 'signedIn';
+  const { session, pendingTarget } = useRuntime();
+  const isSignedIn = useStore(session).status === 'signedIn';
 
   useEffect(() => {
     if (!isSignedIn) return;

@@ -80,7 +80,7 @@ export function LabelScanner({ isCameraAllowed, onScan, onTypeCode }: LabelScann
               Point at the QR code
             </Text>
             <Text color="textMuted" align="center">
-              It’s on the label of the machine’s connectivity module.
+              It’s on the machine’s connectivity module.
             </Text>
           </Column>
         )}

@@ -7,7 +7,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { ScrollContent } from '../../ui/scroll-content';
-import { ForcedDarkContext } from '../../ui/theme';
+import { ColorSchemeContext } from '../../ui/theme';
 import { LabelScanner } from './label-scanner';
 import { useCameraPermission } from './use-camera-permission';
 
@@ -20,9 +20,9 @@ export function ScanStep({ onScan, onTypeCode }: ScanStepProps): ReactElement {
   const { permission, openSettings } = useCameraPermission();
   if (permission !== 'denied') {
     return (
-      <ForcedDarkContext value>
+      <ColorSchemeContext value="dark">
         <LabelScanner isCameraAllowed={permission === 'granted'} onScan={onScan} onTypeCode={onTypeCode} />
-      </ForcedDarkContext>
+      </ColorSchemeContext>
     );
   }
   return (
