@@ -2,6 +2,7 @@ import { accountRoutes } from '../features/accounts/account-routes';
 import { alarmRoutes } from '../features/alarms/alarm-routes';
 import { commandRoutes } from '../features/commands/command-routes';
 import { documentRoutes } from '../features/documents/document-routes';
+import { haccpExportRoutes } from '../features/haccp/export/export-routes';
 import { haccpRoutes } from '../features/haccp/haccp-routes';
 import { machineRoutes } from '../features/machines/machine-routes';
 import { maintenanceRoutes } from '../features/maintenance/maintenance-routes';
@@ -21,6 +22,7 @@ export const ROUTES: Route[] = [
   ...parameterRoutes,
   ...maintenanceRoutes,
   ...haccpRoutes,
+  ...haccpExportRoutes,
   ...statisticsRoutes,
   ...documentRoutes,
   ...teamRoutes,

@@ -1,13 +1,14 @@
 import type { ApnsSettings } from '../adapters/apns-notifier';
 import type { PushSettings } from '../adapters/push-notifier';
 import type { SmtpSettings } from '../adapters/smtp-mailer';
+import type { ListenAddresses } from '../build-server';
 import type { ServerConfig } from '../dependencies';
 import { environmentSchema, type Variables } from './environment-schema';
 import { parseEnvironment } from './parse-environment';
 
 interface Settings {
   config: ServerConfig;
-  listeners: { httpHost: string; httpPort: number; mqttHost: string; mqttPort: number };
+  listeners: ListenAddresses;
   smtp: SmtpSettings;
   push: PushSettings;
   logLevel: string;
