@@ -14,7 +14,8 @@ import { DeviceContext } from './device/device-context';
 import { ColorSchemeContext } from './ui/theme';
 import { FONT_FILES } from './ui/typography';
 
-const routeContext = require.context('./app', true, /\.tsx$/);
+// A constant element never re-renders. A re-render of ExpoRoot rebuilds its routes and remounts every screen.
+const ROUTER = <ExpoRoot context={require.context('./app', true, /\.tsx$/)} />;
 
 export function App({ device }: { device: Device }): ReactElement | null {
   const [runtime] = useState(() => createRuntime(device));
@@ -35,9 +36,7 @@ export function App({ device }: { device: Device }): ReactElement | null {
         <QueryClientProvider client={runtime.queryClient}>
           <GestureHandlerRootView style={styles.root}>
             <KeyboardProvider>
-              <ColorSchemeContext value={colorScheme}>
-                <ExpoRoot context={routeContext} />
-              </ColorSchemeContext>
+              <ColorSchemeContext value={colorScheme}>{ROUTER}</ColorSchemeContext>
             </KeyboardProvider>
           </GestureHandlerRootView>
         </QueryClientProvider>

@@ -68,14 +68,13 @@ export async function captureCrash({
   captureState,
   consoleErrors,
 }: ScenarioContext) {
-  const { manager } = await backend.createManagerWithMachine();
+  const { manager, machine } = await backend.createManagerWithMachine();
   await launchApp({ account: manager });
   await waitForText(page, 'Main kitchen');
-  // Status formats its readings with toFixed, so this makes its render throw.
-  await page.evaluate('Number.prototype.toFixed = null');
-  await clickButton(page, /Main kitchen/);
+  // The list formats its counts with toLocaleString, so this makes its next render throw.
+  await page.evaluate('Number.prototype.toLocaleString = null');
+  await backend.control.updateMachine(machine.serial, { faults: { criticalAlarm: true } });
   await waitForText(page, 'Something went wrong');
-  await page.evaluate('Number.prototype.toFixed = function () { return String(this); }');
   await captureState('crash');
   consoleErrors.length = 0;
 }
