@@ -1,5 +1,7 @@
 import type { CDPSession, Page } from 'playwright-core';
 
+const LAYOUT_FRAME_COUNT = 6;
+
 export interface Display {
   name: string;
   viewport: { width: number; height: number };
@@ -25,6 +27,21 @@ export const DISPLAYS: Display[] = [
   },
 ];
 
+/**
+ * An init script. Chromium can omit a query's change event if `matches` is read before the next frame, which
+ * react-native-web's useColorScheme does on every render. This repeats the event after `applyDisplay`.
+ */
+export function repeatMediaQueryEvents() {
+  const createQuery = window.matchMedia.bind(window);
+  window.matchMedia = (media) => {
+    const query = createQuery(media);
+    window.addEventListener('displaychange', () =>
+      query.dispatchEvent(new MediaQueryListEvent('change', { media, matches: query.matches })),
+    );
+    return query;
+  };
+}
+
 /** The insets last only as long as `session` is attached. */
 export async function applyDisplay(
   page: Page,
@@ -34,4 +51,15 @@ export async function applyDisplay(
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
+  await page.evaluate(() => window.dispatchEvent(new Event('displaychange')));
+  await waitForLayout(page);
+}
+
+/** Insets and `onLayout` reach React over several frames. */
+async function waitForLayout(page: Page) {
+  await page.evaluate(async (frameCount) => {
+    await document.fonts.ready;
+    for (let frameIndex = 0; frameIndex < frameCount; frameIndex += 1)
+      await new Promise(requestAnimationFrame);
+  }, LAYOUT_FRAME_COUNT);
 }

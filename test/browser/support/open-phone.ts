@@ -3,7 +3,7 @@ import type { BackendAddresses } from '../../../dev/control/control-responses';
 import type { PhoneControls } from '../../../dev/fake-device/phone-controls';
 import type { Account } from '../../fixtures/fixtures';
 import { createSignedInState } from '../../fixtures/signed-in-state';
-import { applyDisplay, DEFAULT_DISPLAY, type Display } from './display';
+import { applyDisplay, DEFAULT_DISPLAY, type Display, repeatMediaQueryEvents } from './display';
 
 const ACTION_TIMEOUT_MS = 15_000;
 
@@ -46,6 +46,7 @@ export async function openPhone(
     window.backendAddresses = backendAddresses;
     sessionStorage.setItem('isAppStopped', 'true');
   }, addresses);
+  await context.addInitScript(repeatMediaQueryEvents);
 
   const page = await context.newPage();
   const session = await context.newCDPSession(page);

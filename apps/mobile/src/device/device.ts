@@ -22,7 +22,7 @@ export interface Scanner {
   ScannerView: ComponentType<ScannerViewProps>;
 }
 
-export type LocationResult =
+type LocationResult =
   | { status: 'found'; latitude: number; longitude: number; address: string | null }
   | { status: 'denied' }
   | { status: 'timeout' };
@@ -34,7 +34,7 @@ export interface Location {
   getTimeZone: () => string;
 }
 
-export interface DownloadRequest {
+interface DownloadRequest {
   url: string;
   headers: Record<string, string>;
   fileName: string;

@@ -36,10 +36,10 @@
   iframe {
     flex: none;
     width: 390px;
-    height: min(844px, 100vh - 48px);
+    height: min(844px, 100vh - 42px);
     border: 9px solid #1d2e39;
     border-radius: 56px;
-    background: var(--surface);
+    background: #1d2e39;
     box-shadow: 0 24px 60px rgb(12 27 36 / 28%);
   }
 
@@ -110,6 +110,7 @@
 
   select {
     min-width: 132px;
+    text-overflow: ellipsis;
   }
 
   button:hover {
