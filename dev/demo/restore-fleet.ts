@@ -1,14 +1,14 @@
+import { DEMO_MODELS } from '../control/control-schemas';
+import type { BackendContext } from '../server/backend-context';
+import { createMachineState, getParameter, type MachineState } from '../simulator/model/machine-state';
+import { SIMULATED_SERIAL_PREFIX } from './create-simulated-machine';
+import type { SavedMachine } from './saved-fleet';
 import type { Database } from '@dishwasher/server/database/connection';
 import type { MachineRow } from '@dishwasher/server/features/machines/machine-access';
 import {
   rotateMachineSecret,
   rotatePairingCode,
 } from '@dishwasher/server/features/provisioning/rotate-credentials';
-import { DEMO_MODELS } from '../control/control-schemas';
-import type { BackendContext } from '../server/backend-context';
-import { createMachineState, getParameter, type MachineState } from '../simulator/model/machine-state';
-import { SIMULATED_SERIAL_PREFIX } from './create-simulated-machine';
-import type { SavedMachine } from './saved-fleet';
 
 /** The database has each machine's last report, which is newer than the saved state after a crash. */
 async function applyLastReport(database: Database, row: MachineRow, state: MachineState): Promise<void> {
@@ -49,7 +49,7 @@ async function advanceClockToLastReport({ clock, database }: BackendContext): Pr
  * credentials. A machine that the operator provisioned, with a serial of another form, is left alone.
  */
 export async function restoreFleet(context: BackendContext, savedMachines: SavedMachine[]): Promise<void> {
-  const { database, fleet } = context;
+  const { database, fleet, logger } = context;
   await advanceClockToLastReport(context);
   for (const row of await database.selectFrom('machines').selectAll().orderBy('serial').execute()) {
     const model = DEMO_MODELS.find((demoModel) => demoModel === row.model);
@@ -65,6 +65,9 @@ export async function restoreFleet(context: BackendContext, savedMachines: Saved
       pairingCode: await rotatePairingCode(database, row.serial),
       machineSecret: await rotateMachineSecret(database, row.serial),
     };
-    await fleet.addMachine(state, credentials);
+    // The server closes a machine's connection shortly after a rotation. The next tick reconnects.
+    await fleet
+      .addMachine(state, credentials)
+      .catch((error: unknown) => logger.warn({ err: error }, 'first report failed'));
   }
 }

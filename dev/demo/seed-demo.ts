@@ -1,13 +1,8 @@
-import { accountEndpoints } from '@dishwasher/domain/accounts/account-endpoints';
-import type { Registration } from '@dishwasher/domain/accounts/account-schemas';
-import { haccpEndpoints } from '@dishwasher/domain/haccp/haccp-endpoints';
-import { maintenanceEndpoints } from '@dishwasher/domain/maintenance/maintenance-endpoints';
-import { pairingEndpoints } from '@dishwasher/domain/pairing/pairing-endpoints';
-import { teamEndpoints } from '@dishwasher/domain/team/team-endpoints';
 import { DateTime } from 'luxon';
 import { type ControlClient, createControlClient } from '../control/control-client';
 import { type CallApi, createApiCaller } from '../server/call-api';
 import type { Backend } from '../server/start-backend';
+import { backdateFailureRecords } from './backdate-failure-records';
 import { DEMO_MANAGER, DEMO_TECHNICIAN } from './demo-accounts';
 import {
   DEMO_HISTORY_DAYS,
@@ -16,6 +11,12 @@ import {
   type DemoMachine,
   UNCLAIMED_MACHINE,
 } from './demo-machines';
+import { accountEndpoints } from '@dishwasher/domain/accounts/account-endpoints';
+import type { Registration } from '@dishwasher/domain/accounts/account-schemas';
+import { haccpEndpoints } from '@dishwasher/domain/haccp/haccp-endpoints';
+import { maintenanceEndpoints } from '@dishwasher/domain/maintenance/maintenance-endpoints';
+import { pairingEndpoints } from '@dishwasher/domain/pairing/pairing-endpoints';
+import { teamEndpoints } from '@dishwasher/domain/team/team-endpoints';
 
 interface DemoClients {
   control: ControlClient;
@@ -71,7 +72,8 @@ async function seedCorrectiveActions({ callAsManager }: DemoClients, machineId: 
 
 async function seedMachine(clients: DemoClients, machine: DemoMachine): Promise<void> {
   const { serial, model, nickname } = machine;
-  const { status, ...state } = machine.state;
+  // The cycle must follow the history, and the technician must have access before an alarm notifies.
+  const { status, alarms, ...state } = machine.state;
   const { pairingCode } = await clients.control.createMachine({ serial, model, state });
   const { id } = await clients.callAsManager(pairingEndpoints.pairMachine, {
     body: { ...DEMO_SITE, serial, code: pairingCode, nickname, timeZone: DateTime.now().zoneName },
@@ -79,7 +81,7 @@ async function seedMachine(clients: DemoClients, machine: DemoMachine): Promise<
   await clients.control.seedHistory(serial, { ...machine.history, dayCount: DEMO_HISTORY_DAYS });
   await seedCorrectiveActions(clients, id);
   await seedServiceRecords(clients, id, machine);
-  await clients.control.updateMachine(serial, { status });
+  await clients.control.updateMachine(serial, { status, alarms });
 }
 
 /** Creates the demo accounts and their machines through the HTTP API and the control API. */
@@ -90,5 +92,6 @@ export async function seedDemo(backend: Backend): Promise<void> {
     callAsTechnician: await registerVerifiedUser(backend, DEMO_TECHNICIAN),
   };
   await Promise.all(DEMO_MACHINES.map((machine) => seedMachine(clients, machine)));
+  await backdateFailureRecords(backend.context.database);
   await clients.control.createMachine(UNCLAIMED_MACHINE);
 }

@@ -1,8 +1,9 @@
-import { readdir } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
 import { DEMO_MODELS, type DocumentRequest } from '../control/control-schemas';
 import type { BackendContext } from '../server/backend-context';
 import { INSTALLED_FIRMWARE_VERSION } from '../simulator/model/machine-state';
 import { publishDemoDocument } from './publish-demo-document';
+import { getDocumentPath } from '@dishwasher/server/features/documents/document-files';
 
 const DEMO_DOCUMENTS: DocumentRequest[] = [
   ...DEMO_MODELS.flatMap((model): DocumentRequest[] => [
@@ -21,8 +22,7 @@ export async function seedDocuments(context: BackendContext): Promise<void> {
     .select('id')
     .where('model', 'in', DEMO_MODELS)
     .execute();
-  const fileNames = await readdir(config.documentsDirectory);
-  const hasAllFiles = documents.every(({ id }) => fileNames.some((fileName) => fileName.startsWith(id)));
+  const hasAllFiles = documents.every(({ id }) => existsSync(getDocumentPath(config.documentsDirectory, id)));
   if (documents.length > 0 && hasAllFiles) return;
 
   await database.deleteFrom('documents').where('model', 'in', DEMO_MODELS).execute();

@@ -1,15 +1,13 @@
-import { cycleMessageSchema } from '@dishwasher/domain/protocol/message-schemas';
-import { storeCycles } from '@dishwasher/server/features/haccp/store-cycles';
-import { lockMachine } from '@dishwasher/server/features/machines/machine-access';
 import type { HistoryOptions } from '../../control/control-schemas';
 import type { BackendContext } from '../../server/backend-context';
 import type { SimulatedMachine } from '../../simulator/simulated-machine';
 import { backdateOwnership } from '../backdate-machine';
 import { getPairedMachineRow } from '../get-machine-row';
 import { simulateHistory } from './simulate-history';
+import { cycleMessageSchema } from '@dishwasher/domain/protocol/message-schemas';
+import { storeCycles } from '@dishwasher/server/features/haccp/store-cycles';
 
 const SECONDS_PER_DAY = 86_400;
-const CYCLE_BATCH_SIZE = 2_000;
 
 /**
  * Stores simulated history through the server's own `storeCycles`, which judges each record. Its cycle numbers
@@ -32,10 +30,7 @@ export async function seedHistory(
   const messages = history.cycles.map((cycle) => cycleMessageSchema.parse(cycle));
 
   await database.transaction().execute(async (transaction) => {
-    await lockMachine(transaction, machineId);
-    for (let index = 0; index < messages.length; index += CYCLE_BATCH_SIZE) {
-      await storeCycles(transaction, context, machineId, messages.slice(index, index + CYCLE_BATCH_SIZE));
-    }
+    await storeCycles(transaction, context, machineId, messages);
     if (history.chemicalLevels.length > 0) {
       await transaction
         .insertInto('chemicalLevels')

@@ -27,13 +27,13 @@ const PAST_ALARMS: ActiveAlarm[] = [
   { code: 'E12', severity: 'critical' },
 ];
 
-export interface ChemicalLevel {
+interface ChemicalLevel {
   hour: Date;
   detergentPct: number;
   rinseAidPct: number;
 }
 
-export interface PastAlarm extends ActiveAlarm {
+interface PastAlarm extends ActiveAlarm {
   raisedAt: Date;
   clearedAt: Date;
 }

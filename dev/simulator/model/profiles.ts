@@ -1,6 +1,6 @@
 import type { DemoModel } from '../../control/control-schemas';
 
-export interface WashProgramDefinition {
+interface WashProgramDefinition {
   id: string;
   name: string;
   /** The parameter that holds the length of the wash phase. */
