@@ -3,6 +3,7 @@ import { machineEndpoints } from '@dishwasher/domain/machines/machine-endpoints'
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { backend } from './support/backend';
+import './support/bottom-sheet-mock';
 import { renderApp } from './support/render-app';
 import { fillFields, pressButton, signIn } from './support/user-actions';
 

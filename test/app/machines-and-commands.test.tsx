@@ -2,6 +2,7 @@ import { accountEndpoints } from '@dishwasher/domain/accounts/account-endpoints'
 import { teamEndpoints } from '@dishwasher/domain/team/team-endpoints';
 import { screen } from '@testing-library/react-native';
 import { advanceTime, backend } from './support/backend';
+import './support/bottom-sheet-mock';
 import { renderApp } from './support/render-app';
 import { fillFields, pressButton, pressTab, signIn } from './support/user-actions';
 

@@ -31,7 +31,10 @@ export async function captureEmptyTechnicianList({
 
 export async function captureList({ backend, page, phone, launchApp, captureState }: ScenarioContext) {
   const { manager, machine } = await backend.createManagerWithMachine({ state: { status: 'washing' } });
-  await backend.control.seedHistory(machine.serial, { dayCount: 7 });
+  await backend.control.publishCycles(
+    machine.serial,
+    Array.from({ length: 48 }, () => ({})),
+  );
   await backend.control.fastForwardMachine(machine.serial, 40);
   await backend.createPairedMachine(manager, {
     nickname: 'Pastry corner',

@@ -9,7 +9,7 @@ import { useColors } from './theme';
 import { RADIUS, SPACING } from './tokens';
 
 /** The drag handle, and the strip of the screen that stays visible above the sheet. */
-const RESERVED_TOP_HEIGHT = 56;
+const RESERVED_TOP_HEIGHT = 96;
 
 interface SheetProps {
   isOpen: boolean;

@@ -88,7 +88,7 @@ export function ProgramControls({ machine }: { machine: CachedMachine }): ReactE
         {progress ? (
           <CommandProgressContent
             progress={progress}
-            titles={getProgramTitles(progress.action, machine.programs)}
+            titles={getProgramTitles(progress, machine.programs)}
             subtitle={subtitle}
             onClose={() => setIsSheetOpen(false)}
           />
