@@ -8,8 +8,10 @@ import { Text } from './text';
 import { useColors } from './theme';
 import { RADIUS, SPACING } from './tokens';
 
-/** The drag handle, and the strip of the screen that stays visible above the sheet. */
-const RESERVED_TOP_HEIGHT = 96;
+const HANDLE_HEIGHT = 32;
+
+/** The rest of the window shows the screen behind the sheet. */
+const MAX_HEIGHT_FRACTION = 0.85;
 
 interface SheetProps {
   isOpen: boolean;
@@ -46,7 +48,8 @@ export function SheetContent({ title, subtitle, footer, children }: SheetContent
   const insets = useSafeAreaInsets();
   // The system moves the sheet above the keyboard, so the content must fit in the remaining height.
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const maxHeight = windowHeight - insets.top - RESERVED_TOP_HEIGHT - Math.max(keyboardHeight, insets.bottom);
+  const maxHeight =
+    windowHeight * MAX_HEIGHT_FRACTION - HANDLE_HEIGHT - Math.max(keyboardHeight, insets.bottom);
   return (
     <Column style={{ maxHeight }}>
       <ScrollView
