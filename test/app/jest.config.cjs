@@ -33,6 +33,7 @@ function createProject({
     setupFilesAfterEnv: [
       require.resolve('./support/node-transport.ts'),
       require.resolve('./support/native-mocks.ts'),
+      require.resolve('./support/bottom-sheet-mock.ts'),
       require.resolve('./support/console-errors.ts'),
     ],
   };
