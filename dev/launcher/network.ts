@@ -1,11 +1,8 @@
 import { once } from 'node:events';
-import { connect, createServer } from 'node:net';
+import { createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
-import { setTimeout as delay } from 'node:timers/promises';
 import { getSetting } from '../settings/get-setting';
 import { SetupError } from '../settings/setup-error';
-
-const POLL_INTERVAL_MS = 200;
 
 /** Returns the port in setting `settingName`, after checking that it can be bound on loopback. */
 export async function getAvailablePort(settingName: string): Promise<number> {
@@ -23,21 +20,6 @@ export async function getAvailablePort(settingName: string): Promise<number> {
   });
   await once(server.close(), 'close');
   return port;
-}
-
-async function isListening(port: number): Promise<boolean> {
-  const socket = connect(port, '127.0.0.1');
-  const isConnected = await once(socket, 'connect').then(
-    () => true,
-    () => false,
-  );
-  socket.destroy();
-  return isConnected;
-}
-
-/** Resolves once loopback `port` accepts a connection, or `signal` aborts. */
-export async function waitForListener(port: number, signal: AbortSignal): Promise<void> {
-  while (!signal.aborted && !(await isListening(port))) await delay(POLL_INTERVAL_MS);
 }
 
 export function getLanAddress(): string {

@@ -6,7 +6,7 @@ import { saveFleet } from '../demo/saved-fleet';
 import { type Backend, startBackend } from '../server/start-backend';
 import { createDataDirectory, DOCUMENTS_DIRECTORY, FLEET_FILE, loadSessionSecret } from './data-directory';
 import { formatSummary } from './format-summary';
-import { getAvailablePort, getLanAddress, waitForListener } from './network';
+import { getAvailablePort, getLanAddress } from './network';
 import { runExpo } from './run-expo';
 
 interface DevOptions {
@@ -24,31 +24,30 @@ interface FrontendOptions extends DevOptions {
 async function runFrontends({ addresses }: Backend, options: FrontendOptions): Promise<void> {
   const { isLan, signal, phoneHost, metroPort, previewPort } = options;
   const phoneApiUrl = `http://${phoneHost}:${new URL(addresses.apiUrl).port}`;
+  const machines = await createControlClient(addresses.controlUrl).listMachines();
+  const summary = formatSummary({
+    previewUrl: `http://localhost:${previewPort}`,
+    metroUrl: `http://${phoneHost}:${metroPort}`,
+    apiUrl: phoneApiUrl,
+    mqttUrl: addresses.mqttUrl,
+    isLan,
+    unclaimedMachine: machines.find((machine) => !machine.isClaimed),
+  });
 
-  async function printSummaryWhenReady(): Promise<void> {
-    await Promise.all([metroPort, previewPort].map((port) => waitForListener(port, signal)));
-    if (signal.aborted) return;
-    const machines = await createControlClient(addresses.controlUrl).listMachines();
-    console.log(
-      formatSummary({
-        previewUrl: `http://localhost:${previewPort}`,
-        metroUrl: `http://${phoneHost}:${metroPort}`,
-        apiUrl: phoneApiUrl,
-        mqttUrl: addresses.mqttUrl,
-        isLan,
-        unclaimedMachine: machines.find((machine) => !machine.isClaimed),
-      }),
-    );
+  let startingProjectCount = 2;
+  function onListening(): void {
+    startingProjectCount -= 1;
+    if (startingProjectCount === 0) console.log(summary);
   }
 
   await Promise.all([
-    printSummaryWhenReady(),
     runExpo({
       projectDirectory: 'apps/mobile',
       port: metroPort,
       cliArguments: ['--dev-client', isLan ? '--lan' : '--localhost'],
       environment: { EXPO_PUBLIC_API_URL: phoneApiUrl, ALLOW_HTTP_API_URL: '1' },
       signal,
+      onListening,
     }),
     runExpo({
       projectDirectory: 'dev/preview',
@@ -56,6 +55,7 @@ async function runFrontends({ addresses }: Backend, options: FrontendOptions): P
       cliArguments: ['--web', '--localhost'],
       environment: { EXPO_PUBLIC_API_URL: addresses.apiUrl, EXPO_PUBLIC_CONTROL_URL: addresses.controlUrl },
       signal,
+      onListening,
     }),
   ]);
 }

@@ -10,6 +10,8 @@ const OFFLINE_ENVIRONMENT = {
   BROWSER: 'none',
 };
 
+const POLYFILL_URL = new URL('promise-with-resolvers.js', import.meta.url).href;
+
 export interface ExpoOptions {
   /** Relative to the repository. It also labels each line of output. */
   projectDirectory: string;
@@ -17,14 +19,19 @@ export interface ExpoOptions {
   cliArguments: string[];
   environment: Record<string, string>;
   signal: AbortSignal;
+  onListening: () => void;
 }
 
 /** Runs `expo start` until `signal` aborts, and rejects if it exits before that. */
 export async function runExpo(options: ExpoOptions): Promise<void> {
-  const { projectDirectory, port, cliArguments, environment, signal } = options;
+  const { projectDirectory, port, cliArguments, environment, signal, onListening } = options;
   const subprocess = execa('expo', ['start', '--port', String(port), ...cliArguments], {
     cwd: join(REPOSITORY_DIRECTORY, projectDirectory),
-    env: { ...OFFLINE_ENVIRONMENT, ...environment },
+    env: {
+      ...OFFLINE_ENVIRONMENT,
+      ...environment,
+      NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --import ${POLYFILL_URL}`,
+    },
     preferLocal: true,
     cancelSignal: signal,
     stdin: 'ignore',
@@ -34,6 +41,8 @@ export async function runExpo(options: ExpoOptions): Promise<void> {
   });
   for await (const line of subprocess.iterable({ from: 'all' })) {
     if (line.trim() !== '') console.log(`[${projectDirectory}] ${line}`);
+    // Polling the port instead can collide with Expo's own check that it is free.
+    if (line.includes('Waiting on')) onListening();
   }
   const { exitCode } = await subprocess;
   if (!signal.aborted) throw new Error(`expo start in ${projectDirectory} exited with code ${exitCode}`);

@@ -1,0 +1,6 @@
+// Preloaded into Expo CLI. Its dev server calls Promise.withResolvers, which Node 20 lacks.
+Promise.withResolvers ??= function () {
+  const resolvers = {};
+  resolvers.promise = new Promise((resolve, reject) => Object.assign(resolvers, { resolve, reject }));
+  return resolvers;
+};
