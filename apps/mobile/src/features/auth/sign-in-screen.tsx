@@ -33,7 +33,7 @@ export function SignInScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const session = useStore(runtime.session);
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, getValues, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(credentialsSchema),
     defaultValues: { email: '', password: '' },
   });
@@ -70,6 +70,15 @@ export function SignInScreen(): ReactElement {
           enterKeyHint="go"
           onSubmitEditing={() => void submitForm()}
         />
+        <Button
+          label="Forgot password?"
+          variant="plain"
+          size="medium"
+          style={styles.resetLink}
+          onPress={() =>
+            router.navigate({ pathname: '/forgot-password', params: { email: getValues('email') } })
+          }
+        />
         <SignInError error={signIn.error} />
         <Button label="Sign in" isLoading={signIn.isPending} onPress={() => void submitForm()} />
         <Row justify="center" isWrapping>
@@ -101,4 +110,7 @@ function SignInError({ error }: { error: Error | null }): ReactElement {
   return <ErrorNotice error={error} />;
 }
 
-const styles = StyleSheet.create({ form: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.lg } });
+const styles = StyleSheet.create({
+  form: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.lg },
+  resetLink: { alignSelf: 'flex-end', marginVertical: -SPACING.md },
+});

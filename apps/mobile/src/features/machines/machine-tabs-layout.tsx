@@ -10,7 +10,11 @@ import { StatusSkeleton } from './status-skeleton';
 import { useMachineId } from './use-machine-id';
 
 /** Each key is a route in `app/(signed-in)/machines/[machineId]/(tabs)`. */
-const MACHINE_TABS = [{ key: 'index', label: 'Status' }];
+const MACHINE_TABS = [
+  { key: 'index', label: 'Status' },
+  { key: 'documents', label: 'Documents' },
+  { key: 'documents', label: 'Documents' },
+];
 
 export function MachineTabsLayout(): ReactElement {
   const router = useRouter();

@@ -3,6 +3,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useRuntime } from '../../api/runtime-context';
 import { useStore } from '../../api/store';
 import { UserContext } from '../../api/user-context';
+import { DownloadsProvider } from '../documents/downloads-provider';
+import { PushProvider } from '../notifications/push-provider';
 
 export function SignedInLayout(): ReactElement {
   const session = useStore(useRuntime().session);
@@ -10,7 +12,11 @@ export function SignedInLayout(): ReactElement {
   if (session.status !== 'signedIn') return <SignInRedirect keepsTarget={wasOpenedWithoutSession} />;
   return (
     <UserContext value={session.user}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <PushProvider>
+        <DownloadsProvider>
+          <Stack screenOptions={{ headerShown: false }} />
+        </DownloadsProvider>
+      </PushProvider>
     </UserContext>
   );
 }

@@ -1,0 +1,1 @@
+export { EditMachineScreen as default } from '../../../../features/machine-settings/edit-machine-screen';

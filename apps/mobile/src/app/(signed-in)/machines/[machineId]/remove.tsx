@@ -1,0 +1,1 @@
+export { RemoveMachineScreen as default } from '../../../../features/machine-settings/remove-machine-screen';

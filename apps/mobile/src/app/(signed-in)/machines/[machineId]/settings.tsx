@@ -1,0 +1,1 @@
+export { MachineSettingsScreen as default } from '../../../../features/machine-settings/machine-settings-screen';
