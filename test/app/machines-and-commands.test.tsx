@@ -1,6 +1,6 @@
 import { accountEndpoints } from '@dishwasher/domain/accounts/account-endpoints';
 import { teamEndpoints } from '@dishwasher/domain/team/team-endpoints';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { advanceTime, backend } from './support/backend';
 import './support/bottom-sheet-mock';
 import { renderApp } from './support/render-app';
@@ -115,6 +115,29 @@ describe('commands', () => {
   });
 });
 
+describe('machine tabs', () => {
+  test('requests the data of the same machine in another tab', async () => {
+    const { phone, machine } = await openStatus();
+
+    await pressTab('Documents');
+
+    await screen.findByRole('tab', { name: 'Documents', selected: true });
+    await waitFor(() =>
+      expect(phone.getActivity().requestLines).toContain(`GET /machines/${machine.id}/documents`),
+    );
+  });
+
+  test('goes back from any tab to the machine list', async () => {
+    await openStatus();
+    await pressTab('Documents');
+    await screen.findByRole('tab', { name: 'Documents', selected: true });
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Cycles today')).toBeOnTheScreen();
+  });
+});
+
 describe('live state', () => {
   test('an open screen shows offline after 301 seconds of silence', async () => {
     const { machine } = await openStatus();
@@ -130,7 +153,7 @@ describe('live state', () => {
   test('a machine that never reported shows dashes as readings', async () => {
     await openStatus({ connect: false });
 
-    expect(screen.getByText('Not connected')).toBeOnTheScreen();
+    expect(screen.getByText('No data yet')).toBeOnTheScreen();
     expect(screen.getAllByText('–')).toHaveLength(4);
   });
 

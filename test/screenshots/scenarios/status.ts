@@ -61,7 +61,7 @@ export async function captureNeverConnected({
   await launchApp({ account: manager, path: `/machines/${machine.id}` });
   await captureState('loading');
   await phone.resetRequests();
-  await waitForText(page, 'Not connected');
+  await waitForText(page, 'No data yet');
   await captureState('never-connected');
 }
 

@@ -13,7 +13,6 @@ import { useMachineId } from './use-machine-id';
 const MACHINE_TABS = [
   { key: 'index', label: 'Status' },
   { key: 'documents', label: 'Documents' },
-  { key: 'documents', label: 'Documents' },
 ];
 
 export function MachineTabsLayout(): ReactElement {

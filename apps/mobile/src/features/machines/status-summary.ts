@@ -15,15 +15,14 @@ export function getStatusSummary(
   machine: CachedMachine,
   { status, isStale }: DisplayedStatus,
 ): { headline: string; detail: string | null } {
-  if (machine.lastSeenAt === null)
-    return { headline: 'Not connected', detail: 'Waiting for its first report' };
-  if (status === 'offline') return { headline: 'No signal', detail: 'Switched off or out of range' };
-  if (isStale) return { headline: 'No live data', detail: 'Showing the last readings' };
+  if (machine.lastSeenAt === null) return { headline: 'No data yet', detail: 'Waiting for its first report' };
+  if (status === 'offline') return { headline: 'No signal', detail: 'It may be switched off' };
+  if (isStale) return { headline: 'No live data', detail: 'Last known readings' };
   if (status === 'alarm' || hasCriticalAlarm(machine)) {
     const codes = machine.activeAlarms.map(({ code }) => code).join(', ');
     return { headline: 'Check machine', detail: codes === '' ? 'See its display' : `It reports ${codes}` };
   }
-  if (status === 'heating') return { headline: 'Warming up', detail: 'Ready once the water is hot' };
+  if (status === 'heating') return { headline: 'Warming up', detail: 'Heating the water' };
   if (status === 'unknown') return { headline: 'In use', detail: 'See its display' };
   if (status !== 'idle' && status !== 'standby') {
     return { headline: 'Running', detail: getCurrentProgram(machine)?.name ?? null };
