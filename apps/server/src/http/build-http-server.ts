@@ -44,7 +44,11 @@ export async function buildHttpServer(
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Dishwasher Remote Control', version: '1' },
+      info: {
+        title: 'Dishwasher Remote Control',
+        version: '1',
+        description: 'GET /events is a WebSocket: send {"token"} first, then receive live events.',
+      },
       components: { securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } } },
     },
     transform: jsonSchemaTransform,

@@ -64,8 +64,7 @@ export async function registerEventsRoute(
   });
 
   await app.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
-  const summary = 'WebSocket: send {"token"} first, then receive the events of every accessible machine';
-  app.get(EVENTS_PATH, { websocket: true, schema: { summary } }, (socket) => {
+  app.get(EVENTS_PATH, { websocket: true }, (socket) => {
     const timer = setTimeout(() => socket.terminate(), AUTHENTICATION_TIMEOUT_MS);
     socket.once('close', () => clearTimeout(timer));
     socket.once('message', (message: Buffer) => {

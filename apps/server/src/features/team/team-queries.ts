@@ -1,6 +1,6 @@
 import type { User } from '@dishwasher/domain/accounts/account-schemas';
 import type { Invitation, ReceivedInvitation, Team } from '@dishwasher/domain/team/team-schemas';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { formatSiteTime } from '../../time/site-time';
 import type { OwnedMachine } from '../machines/machine-access';
@@ -11,14 +11,13 @@ export async function listOpenInvitations(database: Database, machineIds: string
     .selectFrom('invitations')
     .innerJoin('machines', 'machines.id', 'invitations.machineId')
     .selectAll('invitations')
-    .select(({ selectFrom }) => [
-      'machines.timeZone',
-      jsonObjectFrom(
-        selectFrom('activeUsers')
-          .select(['id', 'name', 'company', 'certificationNo'])
-          .whereRef('activeUsers.id', '=', 'invitations.technicianId'),
-      ).as('technician'),
-    ])
+    .select('machines.timeZone')
+    .select(
+      sql<Invitation['technician']>`(
+        select json_build_object('id', id, 'name', name, 'company', company, 'certificationNo', certification_no)
+        from active_users where id = invitations.technician_id
+      )`.as('technician'),
+    )
     .where('machineId', 'in', machineIds)
     .where('state', 'in', ['pending', 'accepted'])
     .orderBy('createdAt')

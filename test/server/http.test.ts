@@ -1,0 +1,37 @@
+import { expect, test } from 'vitest';
+import { anonymousClient } from '../support/accounts';
+
+const JSON_HEADER = { 'content-type': 'application/json' };
+
+test('an unknown route answers 404 with a code', async () => {
+  expect(await anonymousClient.get('/unknown')).toMatchObject({ status: 404, body: { code: 'notFound' } });
+});
+
+test('malformed JSON answers 400', async () => {
+  expect(await anonymousClient.post('/auth/sign-in', '{', JSON_HEADER)).toMatchObject({
+    status: 400,
+    body: { code: 'invalidRequest' },
+  });
+});
+
+test('a body over 64 KiB answers 413', async () => {
+  const response = await anonymousClient.post('/auth/sign-in', { email: 'x'.repeat(65_536) });
+  expect(response).toMatchObject({ status: 413, body: { code: 'requestTooLarge' } });
+});
+
+test('responses have security headers and are not cached', async () => {
+  const { headers } = await anonymousClient.get('/health');
+  expect(headers).toMatchObject({
+    'x-content-type-options': 'nosniff',
+    'cache-control': 'no-store',
+    'strict-transport-security': expect.any(String),
+  });
+});
+
+test('OpenAPI describes a request body from its schema', async () => {
+  const { body } = await anonymousClient.get('/openapi.json');
+  expect(body.paths['/pair'].post.requestBody.content['application/json'].schema.required).toEqual([
+    'serial',
+    'code',
+  ]);
+});
