@@ -25,10 +25,15 @@ function isHeaderRow(cells: string[], columns: CsvColumn[]): boolean {
   return columns.every((column) => cells.some((cell) => matchesHeader(cell, column)));
 }
 
-function parseRecords(content: Buffer, delimiter: string, shouldSkipErrors: boolean): string[][] {
+/** Excel's "Unicode Text" is UTF-16. Text pasted from a web page has no-break spaces. */
+function decodeContent(content: Buffer): string {
+  const isUtf16 = content[0] === 0xff && content[1] === 0xfe;
+  return new TextDecoder(isUtf16 ? 'utf-16le' : 'utf-8').decode(content).replaceAll('\u00A0', ' ');
+}
+
+function parseRecords(content: string, delimiter: string, shouldSkipErrors: boolean): string[][] {
   return parse(content, {
     delimiter,
-    bom: true,
     record_delimiter: ['\r\n', '\n', '\r'],
     trim: true,
     relax_column_count: true,
@@ -46,7 +51,7 @@ function findColumnIndex(headerCells: string[], column: CsvColumn): number {
 
 /** Reads `columns` from a spreadsheet's export. Ignores title rows, empty rows and other columns. */
 export async function readCsvRows(filePath: string, columns: CsvColumn[]): Promise<CsvRow[]> {
-  const content = await readInputFile(filePath);
+  const content = decodeContent(await readInputFile(filePath));
   const delimiter = DELIMITERS.find((candidate) =>
     parseRecords(content, candidate, true).some((cells) => isHeaderRow(cells, columns)),
   );

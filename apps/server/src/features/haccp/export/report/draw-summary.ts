@@ -51,7 +51,7 @@ function listNotices(report: Report): string[] {
     );
     notices.push(
       `The time of ${formatCycleCount(cycleCount)} is uncertain (${days}). ` +
-        'The machine’s clock was wrong, so the time when the record arrived is used.',
+        'The machine’s clock was wrong, so the arrival time is used.',
     );
   }
   return notices;
