@@ -48,7 +48,14 @@ export default defineConfig(
     rules: {
       eqeqeq: 'error',
       'import-x/no-duplicates': 'error',
-      'import-x/order': ['error', { alphabetize: { order: 'asc' }, 'newlines-between': 'never' }],
+      'import-x/order': [
+        'error',
+        {
+          groups: ['builtin', ['external', 'internal'], 'parent', 'sibling'],
+          alphabetize: { order: 'asc' },
+          'newlines-between': 'never',
+        },
+      ],
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
   },
@@ -62,6 +69,8 @@ export default defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      // Kysely's expression builder is meant to be destructured.
+      '@typescript-eslint/unbound-method': 'off',
       'import-x/no-restricted-paths': ['error', { zones: [...LAYER_ZONES, ...PRODUCT_ZONES] }],
     },
   },

@@ -1,6 +1,6 @@
-import { publishDocument } from '@dishwasher/server/features/documents/publish-document';
 import { writeTemporaryFile } from '../operator/temporary-files';
 import { server } from './test-server';
+import { publishDocument } from '@dishwasher/server/features/documents/publish-document';
 
 /** Returns the document's id. */
 export function publishTestDocument(model: string, { content = '%PDF-1.7 test', ...overrides } = {}) {

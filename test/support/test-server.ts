@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { buildServer } from '@dishwasher/server/build-server';
 import { sql } from 'kysely';
 import { pino } from 'pino';
 import { afterAll, beforeAll, beforeEach, expect, inject } from 'vitest';
 import { createDatabase, dropDatabase } from '../../dev/database/databases';
 import { createRecordingMailer } from '../../dev/server/recording-mailer';
 import { createRecordingNotifier } from '../../dev/server/recording-notifier';
+import { buildServer } from '@dishwasher/server/build-server';
 
 const START_TIME = '2026-06-30T10:00:00.000Z';
 

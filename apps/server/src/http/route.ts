@@ -1,5 +1,5 @@
-import type { Endpoint, EndpointResponse, RequestPart } from '@dishwasher/domain/api/endpoint';
 import type { Readable } from 'node:stream';
+import type { Endpoint, EndpointResponse, RequestPart } from '@dishwasher/domain/api/endpoint';
 import type { z } from 'zod';
 import type { ServerDependencies } from '../dependencies';
 import type { Caller } from '../features/accounts/sessions';

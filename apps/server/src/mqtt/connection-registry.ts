@@ -1,9 +1,9 @@
 import type { Client } from 'aedes';
+import { createBatcher } from '../database/batcher';
 import type { Dependencies } from '../dependencies';
 import { claimCommandsForDelivery } from '../features/commands/deliver-commands';
 import { listMachineIdentities, type MachineIdentity } from '../features/provisioning/machine-credentials';
 import { isSecretValid } from '../features/provisioning/machine-secrets';
-import { createBatcher } from '../database/batcher';
 import { MachineConnection } from './machine-connection';
 
 const MAX_BATCH_SIZE = 500;

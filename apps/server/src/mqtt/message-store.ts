@@ -6,6 +6,7 @@ import {
   telemetryMessageSchema,
 } from '@dishwasher/domain/protocol/message-schemas';
 import { MACHINE_TOPICS } from '@dishwasher/domain/protocol/topics';
+import { createBatcher } from '../database/batcher';
 import type { Transaction } from '../database/connection';
 import type { Dependencies } from '../dependencies';
 import { storeCommandResults } from '../features/commands/store-command-results';
@@ -14,7 +15,6 @@ import { storeConfigurations } from '../features/machines/store-configurations';
 import type { MachineIdentity } from '../features/provisioning/machine-credentials';
 import { storeRejectedMessages } from '../features/telemetry/rejected-messages';
 import { storeTelemetry } from '../features/telemetry/store-telemetry';
-import { createBatcher } from '../database/batcher';
 import { InvalidMessageError, parseMessage } from './parse-message';
 
 export interface IncomingMessage {

@@ -1,5 +1,5 @@
-import { addDays, getSiteDay } from '@dishwasher/domain/time/days';
 import type { DayRange } from '@dishwasher/domain/haccp/cycle-schemas';
+import { addDays, getSiteDay } from '@dishwasher/domain/time/days';
 import { DateTime } from 'luxon';
 
 function getSiteDateTime(time: Date, timeZone: string): DateTime<true> {
