@@ -5,12 +5,16 @@ import { EmptyState } from '../../ui/empty-state';
 import { MachineEmblem } from '../../ui/machine-illustration';
 import { ScrollContent } from '../../ui/scroll-content';
 import type { RefreshHandler } from '../../ui/use-scroll-props';
+import { useReceivedInvitationsQuery } from '../team/invitation-queries';
+import { ReceivedInvitations } from '../team/received-invitations';
 import { AddMachineButton } from './add-machine-button';
 
 export function EmptyMachineList({ onRefresh }: { onRefresh: RefreshHandler }): ReactElement {
   const { role, email } = useUser();
+  const isInvited = Boolean(useReceivedInvitationsQuery().data?.items.length);
   return (
     <ScrollContent onRefresh={onRefresh}>
+      <ReceivedInvitations />
       {role === 'manager' ? (
         <EmptyState
           illustration={<MachineEmblem kind="undercounter" />}
@@ -22,8 +26,12 @@ export function EmptyMachineList({ onRefresh }: { onRefresh: RefreshHandler }): 
       ) : (
         <EmptyState
           illustration={<MachineEmblem kind="hood" />}
-          title="Waiting for an invitation"
-          message={`No machines yet. Ask the kitchen manager to invite ${email} from the machine’s Team tab.`}
+          title={isInvited ? 'No machines yet' : 'Waiting for an invitation'}
+          message={
+            isInvited
+              ? 'Accept an invitation to see its machines here.'
+              : `No machines yet. Ask the kitchen manager to invite ${email} from the machine’s Team tab.`
+          }
         />
       )}
     </ScrollContent>

@@ -9,6 +9,7 @@ import { SearchField } from '../../ui/search-field';
 import { SectionHeader } from '../../ui/section-header';
 import { SPACING } from '../../ui/tokens';
 import type { RefreshHandler } from '../../ui/use-scroll-props';
+import { ReceivedInvitations } from '../team/received-invitations';
 import { MachineCard } from './machine-card';
 import { buildListRows, type MachineListRow, type MachineOverview } from './machine-overview';
 import { SummaryCard } from './summary-card';
@@ -32,13 +33,16 @@ export function MachineList({ overviews, onRefresh }: MachineListProps): ReactEl
       getItemType={(row) => row.type}
       onRefresh={onRefresh}
       ListHeaderComponent={
-        <Column gap="md" style={(isOnline || isSearchable) && styles.listHeader}>
-          {/* Cached counts may belong to an earlier day. */}
-          {isOnline && <SummaryCard overviews={overviews} />}
-          {isSearchable && (
-            <SearchField label="Search by name or site" value={searchText} onChange={setSearchText} />
-          )}
-        </Column>
+        <>
+          <ReceivedInvitations />
+          <Column gap="md" style={(isOnline || isSearchable) && styles.listHeader}>
+            {/* Cached counts may belong to an earlier day. */}
+            {isOnline && <SummaryCard overviews={overviews} />}
+            {isSearchable && (
+              <SearchField label="Search by name or site" value={searchText} onChange={setSearchText} />
+            )}
+          </Column>
+        </>
       }
       ListEmptyComponent={
         <EmptyState

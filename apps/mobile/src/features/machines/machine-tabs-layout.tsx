@@ -12,7 +12,11 @@ import { useMachineId } from './use-machine-id';
 /** Each key is a route in `app/(signed-in)/machines/[machineId]/(tabs)`. */
 const MACHINE_TABS = [
   { key: 'index', label: 'Status' },
+  { key: 'statistics', label: 'Statistics' },
+  { key: 'haccp', label: 'HACCP' },
+  { key: 'alarms', label: 'Alarms' },
   { key: 'documents', label: 'Documents' },
+  { key: 'team', label: 'Team' },
 ];
 
 export function MachineTabsLayout(): ReactElement {

@@ -1,0 +1,1 @@
+export { LogMaintenanceScreen as default } from '../../../../features/maintenance/log-maintenance-screen';

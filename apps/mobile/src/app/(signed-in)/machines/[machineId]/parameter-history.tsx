@@ -1,0 +1,1 @@
+export { ParameterHistoryScreen as default } from '../../../../features/parameters/parameter-history-screen';

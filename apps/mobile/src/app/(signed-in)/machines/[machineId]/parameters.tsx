@@ -1,0 +1,1 @@
+export { ParametersScreen as default } from '../../../../features/parameters/parameters-screen';

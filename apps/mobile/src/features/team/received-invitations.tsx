@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { getErrorText } from '../../api/error-texts';
+import { useConnectionStatus } from '../../api/runtime-context';
+import { Column } from '../../ui/flex';
+import { Notice } from '../../ui/notice';
+import { SectionHeader } from '../../ui/section-header';
+import { SPACING } from '../../ui/tokens';
+import { InvitationCard } from './invitation-card';
+import { useReceivedInvitationsQuery } from './invitation-queries';
+
+/** A technician's pending invitations, at the top of Machine list. */
+export function ReceivedInvitations(): ReactElement | null {
+  const { data, error, refetch } = useReceivedInvitationsQuery();
+  const isOnline = useConnectionStatus() === 'online';
+  const invitations = data?.items ?? [];
+  const companies = [...new Set(invitations.map(({ company }) => company))];
+
+  if (data === undefined && error !== null && isOnline) {
+    return (
+      <Column style={{ paddingBottom: SPACING.md }}>
+        <Notice
+          tone="neutral"
+          title="Your invitations didn’t load"
+          message={getErrorText(error)}
+          action={{ label: 'Try again', onPress: () => void refetch() }}
+        />
+      </Column>
+    );
+  }
+  if (companies.length === 0) return null;
+  return (
+    <Column gap="sm" style={{ paddingBottom: SPACING.md }}>
+      <SectionHeader title="Invitations" />
+      {companies.map((company) => (
+        <InvitationCard
+          key={company}
+          company={company}
+          invitations={invitations.filter((invitation) => invitation.company === company)}
+        />
+      ))}
+    </Column>
+  );
+}
