@@ -3,7 +3,7 @@ import { createTextSchema, idSchema, timeSchema } from '../api/field-schemas';
 import { notificationTemplateSchema } from '../notifications/notification-schemas';
 import { temperatureUnitSchema } from '../units/temperature';
 
-export const roleSchema = z.enum(['manager', 'service']);
+const roleSchema = z.enum(['manager', 'service']);
 export type Role = z.infer<typeof roleSchema>;
 
 export const emailSchema = z
@@ -72,7 +72,6 @@ export const profileUpdateSchema = z
     disabledPushTemplates: z.array(notificationTemplateSchema).max(notificationTemplateSchema.options.length),
   })
   .partial();
-export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
 
 export const passwordChangeSchema = z.object({
   currentPassword: currentPasswordSchema,

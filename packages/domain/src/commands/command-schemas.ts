@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createTextSchema, idSchema, timeSchema } from '../api/field-schemas';
 import { parameterBatchSchema } from '../parameters/parameter-schemas';
 
-export const commandActionSchema = z.discriminatedUnion('type', [
+const commandActionSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('startProgram'),
     payload: z.object({ programId: createTextSchema(40).min(1) }),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const errorCodeSchema = z.enum([
+const errorCodeSchema = z.enum([
   'invalidRequest',
   'requestTooLarge',
   'notFound',
@@ -54,5 +54,4 @@ export const errorResponseSchema = z.object({
     .partial()
     .optional(),
 });
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;
-export type ErrorDetails = ErrorResponse['details'];
+export type ErrorDetails = z.infer<typeof errorResponseSchema>['details'];

@@ -1,6 +1,6 @@
 import type { Machine, MachineState, MachineStatus } from './machine-schemas';
 
-export const OFFLINE_TIMEOUT_MS = 5 * 60_000;
+const OFFLINE_TIMEOUT_MS = 5 * 60_000;
 
 const RUNNING_STATUSES: MachineStatus[] = ['washing', 'draining', 'rinsing'];
 

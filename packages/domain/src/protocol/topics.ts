@@ -1,7 +1,6 @@
 export const MAX_MESSAGE_BYTES = 256 * 1024;
 
 export const MACHINE_TOPICS = ['telemetry', 'configuration', 'cycles', 'command-results'] as const;
-export type MachineTopic = (typeof MACHINE_TOPICS)[number];
 
 export const SERVER_TOPICS = ['commands', 'errors'] as const;
 export type ServerTopic = (typeof SERVER_TOPICS)[number];
