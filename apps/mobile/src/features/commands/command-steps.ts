@@ -55,7 +55,9 @@ export function describeFailure({ stage, command, error }: CommandProgress): str
   if (stage === 'expired') return `The request expired after 60 seconds. ${CHECK_MACHINE_TEXT}`;
   if (stage !== 'failed') return null;
   if (error === null) return `The connection was lost. ${CHECK_MACHINE_TEXT}`;
-  if (getErrorCode(error) === 'notFound')
-    return 'The request didn’t reach the server, and won’t be sent later.';
+  // The phone cannot recall a request that is still in transit, so this text promises no outcome.
+  if (getErrorCode(error) === 'notFound') {
+    return 'The request didn’t reach the server in time, and won’t be sent again. Check the machine before you try again.';
+  }
   return getErrorText(error);
 }
