@@ -2,8 +2,12 @@ import { useMachineQuery } from '../../api/machine-queries';
 import { getSiteClock } from '../../format/times';
 import { useClock } from '../../shared/use-clock';
 
+export function getSiteToday(nowMs: number, utcOffsetMinutes: number): string {
+  return getSiteClock(new Date(nowMs).toISOString(), utcOffsetMinutes).format('YYYY-MM-DD');
+}
+
 /** Returns the site's current day, `YYYY-MM-DD`. Unlike `machine.today.day`, it advances while offline. */
 export function useSiteToday(machineId: string): string {
   const { data: offsetMinutes = 0 } = useMachineQuery(machineId, (machine) => machine.utcOffsetMinutes);
-  return useClock((nowMs) => getSiteClock(new Date(nowMs).toISOString(), offsetMinutes).format('YYYY-MM-DD'));
+  return useClock((nowMs) => getSiteToday(nowMs, offsetMinutes));
 }

@@ -1,0 +1,1 @@
+export { HaccpScreen as default } from '../../../../../features/haccp/haccp-screen';

@@ -1,0 +1,1 @@
+export { CorrectiveActionScreen as default } from '../../../../../../features/haccp/corrective-action-screen';

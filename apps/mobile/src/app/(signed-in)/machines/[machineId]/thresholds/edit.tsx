@@ -1,0 +1,1 @@
+export { ThresholdEditorScreen as default } from '../../../../../features/haccp/threshold-editor-screen';

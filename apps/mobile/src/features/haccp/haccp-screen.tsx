@@ -1,0 +1,109 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+import { useMachineQuery } from '../../api/machine-queries';
+import { joinParts } from '../../format/numbers';
+import { QueryView } from '../../shared/query-view';
+import { WriteButton } from '../../shared/write-button';
+import { Column } from '../../ui/flex';
+import { SelectField } from '../../ui/select-field';
+import { Sheet, SheetContent } from '../../ui/sheet';
+import { SkeletonBlock, SkeletonRows } from '../../ui/skeleton';
+import { useIsCompact } from '../../ui/theme';
+import { Toolbar } from '../../ui/toolbar';
+import { useMachineId } from '../machines/use-machine-id';
+import { CycleList } from './cycle-list';
+import { ExportOptions } from './export-options';
+import { useCyclesQuery, useCycleSummaryQuery } from './haccp-queries';
+import { PeriodPicker } from './period-picker';
+import { formatDayRange, getPeriodRange, type Period } from './periods';
+import { useSiteToday } from './use-site-today';
+
+const SKELETON = (
+  <>
+    <SkeletonBlock height={126} />
+    <SkeletonBlock height={48} />
+    <SkeletonRows rowCount={6} />
+  </>
+);
+
+export function HaccpScreen(): ReactElement {
+  const machineId = useMachineId();
+  const today = useSiteToday(machineId);
+  const isCompact = useIsCompact();
+  const { data: machine } = useMachineQuery(machineId, ({ id, serial, nickname }) => ({
+    id,
+    serial,
+    nickname,
+  }));
+  const [period, setPeriod] = useState<Period>('last7Days');
+  const [isFailedOnly, setIsFailedOnly] = useState(false);
+  const [sheet, setSheet] = useState({ kind: 'period', isOpen: false, openCount: 0 });
+  const summaryQuery = useCycleSummaryQuery(machineId, period);
+  const cyclesQuery = useCyclesQuery(machineId, period, isFailedOnly);
+  const range = summaryQuery.data?.range ?? getPeriodRange(period, today);
+  const rangeText = formatDayRange(range, today);
+
+  function openSheet(kind: 'period' | 'export'): void {
+    setSheet({ kind, isOpen: true, openCount: sheet.openCount + 1 });
+  }
+
+  function closeSheet(): void {
+    setSheet((currentSheet) => ({ ...currentSheet, isOpen: false }));
+  }
+
+  function selectPeriod(selectedPeriod: Period): void {
+    setPeriod(selectedPeriod);
+    closeSheet();
+  }
+
+  return (
+    <>
+      <Toolbar>
+        <Column flex={1}>
+          <SelectField
+            isInline
+            label="Period"
+            value={rangeText}
+            icon={isCompact ? undefined : Calendar}
+            onPress={() => openSheet('period')}
+          />
+        </Column>
+        <WriteButton
+          label="Export"
+          purpose="export the records"
+          icon={Share}
+          variant="secondary"
+          size="medium"
+          onPress={() => openSheet('export')}
+        />
+      </Toolbar>
+      <QueryView key={JSON.stringify(period)} query={summaryQuery} skeleton={SKELETON}>
+        {({ counts }) => (
+          <CycleList
+            machineId={machineId}
+            today={today}
+            counts={counts}
+            query={cyclesQuery}
+            isFailedOnly={isFailedOnly}
+            onFilterChange={setIsFailedOnly}
+            onRefresh={() => Promise.all([summaryQuery.refetch(), cyclesQuery.refetch()])}
+          />
+        )}
+      </QueryView>
+      <Sheet isOpen={sheet.isOpen} onClose={closeSheet}>
+        {sheet.kind === 'export' && machine ? (
+          <SheetContent
+            key={sheet.openCount}
+            title="Export records"
+            subtitle={joinParts(machine.nickname, rangeText)}
+          >
+            <ExportOptions machine={machine} range={range} />
+          </SheetContent>
+        ) : (
+          <PeriodPicker key={sheet.openCount} period={period} today={today} onSelect={selectPeriod} />
+        )}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import type { Cycle } from '@dishwasher/domain/haccp/cycle-schemas';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldX from 'lucide-react-native/icons/shield-x';
+import type { ReactElement } from 'react';
+import { useTemperatureFormat } from '../../format/use-temperature-format';
+import { Notice } from '../../ui/notice';
+import { getPhaseReading, PHASES } from './cycle-phases';
+
+export function ResultNotice({ cycle }: { cycle: Cycle }): ReactElement {
+  const { unit } = useTemperatureFormat();
+  switch (cycle.result) {
+    case 'pass':
+      return (
+        <Notice
+          tone="success"
+          icon={ShieldCheck}
+          title="Passed"
+          message="Wash and rinse were both hot enough."
+        />
+      );
+    case 'fail':
+      return (
+        <Notice
+          tone="critical"
+          icon={ShieldX}
+          title={PHASES.flatMap((phase) => getPhaseReading(cycle, phase, unit).failureText ?? []).join('\n')}
+          message={
+            cycle.correctiveActions.length === 0
+              ? 'Wash this rack again before it is used.'
+              : 'This cycle failed. What was done is on record.'
+          }
+        />
+      );
+    case 'incomplete':
+      return (
+        <Notice
+          tone="warning"
+          icon={CircleStop}
+          title="Stopped before the end"
+          message="Wash this rack again. An incomplete cycle doesn’t count toward the pass rate."
+        />
+      );
+    case 'exempt':
+      return <Notice tone="neutral" title="Not judged" message="The limits don’t apply to this program." />;
+  }
+}
