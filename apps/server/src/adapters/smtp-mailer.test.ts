@@ -9,7 +9,7 @@ import { createSmtpMailer } from './smtp-mailer';
 const FROM = 'Dishwasher Remote <service@example.com>';
 const EMAIL = { to: 'anna@example.com', subject: 'Your code', text: 'Enter 123456.' };
 
-async function startSmtpServer(options: SMTPServerOptions = {}, password = 'p%40ss') {
+async function startSmtpServer(options: SMTPServerOptions = {}, { password = 'p%40ss', query = '' } = {}) {
   const deliveries: { recipients: string[]; mail: ParsedMail }[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['STARTTLS'],
@@ -25,7 +25,10 @@ async function startSmtpServer(options: SMTPServerOptions = {}, password = 'p%40
   });
   const port = await listenOnLoopback(smtpServer.server);
   const { logger, entries } = createRecordingLogger();
-  const mailer = createSmtpMailer({ url: `smtp://user:${password}@127.0.0.1:${port}`, from: FROM }, logger);
+  const mailer = createSmtpMailer(
+    { url: `smtp://user:${password}@127.0.0.1:${port}${query}`, from: FROM },
+    logger,
+  );
   return { mailer, deliveries, entries };
 }
 
@@ -85,9 +88,15 @@ test('rejects after a temporary recipient refusal', async () => {
 });
 
 test('rejects after a failed authentication', async () => {
-  const { mailer } = await startSmtpServer({}, 'wrong');
+  const { mailer } = await startSmtpServer({}, { password: 'wrong' });
 
   await expect(mailer.sendEmail(EMAIL)).rejects.toMatchObject({ responseCode: 535 });
+});
+
+test('rejects if the URL requires TLS and the server offers none', async () => {
+  const { mailer } = await startSmtpServer({}, { query: '?requireTLS=true' });
+
+  await expect(mailer.sendEmail(EMAIL)).rejects.toMatchObject({ code: 'ETLS' });
 });
 
 test('rejects when the server sends no greeting', async () => {

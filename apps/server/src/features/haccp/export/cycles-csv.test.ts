@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 import { createExportContext } from '../../../../../../test/operator/export-context';
+import { getAccessibleMachine } from '../../machines/machine-access';
+import { generateCyclesCsv } from './cycles-csv';
 
 test('exports a failed cycle with its limits, reason and corrective action', async () => {
   const { machine, storeCycles, addCorrectiveAction, getCsvRows } = await createExportContext();
@@ -38,6 +40,26 @@ test('exports 27,000 cycles as 27,000 rows, oldest first', async () => {
     Array.from({ length: 27_000 }, (_, index) => index + 1),
   );
 }, 180_000);
+
+test('queries a page only when the consumer asks for it', async () => {
+  const { database, owner, machine, storeCycles } = await createExportContext();
+  await storeCycles(Array.from({ length: 600 }, () => ({})));
+  let queryCount = 0;
+  const countingDatabase = database.withPlugin({
+    transformQuery: ({ node }) => node,
+    transformResult: async ({ result }) => {
+      queryCount += 1;
+      return result;
+    },
+  });
+  const ownedMachine = await getAccessibleMachine(database, owner.id, machine.id);
+  const chunks = generateCyclesCsv(countingDatabase, { machine: ownedMachine, range: {}, unit: 'celsius' });
+
+  await chunks.next();
+  await chunks.next();
+
+  expect(queryCount).toBe(1);
+});
 
 test('starts with a byte order mark and ends rows with CRLF', async () => {
   const { getExport } = await createExportContext();

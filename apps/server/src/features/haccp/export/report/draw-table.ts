@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { PDF_COLORS, type PdfDocument, type TextStyle } from '../../../../adapters/pdf-document';
 import {
   CONTENT_WIDTH,
@@ -77,8 +78,8 @@ function drawHeaderRow(document: PdfDocument, header: RowLayout): void {
   drawRow(document, header);
 }
 
-/** Yields after each row, so that the caller can send the finished pages and let other work run. */
-export async function* drawTable(document: PdfDocument, table: Table): AsyncGenerator<void> {
+/** Yields the bytes of each finished page, and returns to the event loop after each row. */
+export async function* drawTable(document: PdfDocument, table: Table): AsyncGenerator<Buffer> {
   const { title, columns, rows, emptyText } = table;
   const headerCells = columns.map(({ header }): Cell => ({ text: header, color: 'muted', isBold: true }));
   const header = layOutRow(document, columns, headerCells, 7);
@@ -97,7 +98,8 @@ export async function* drawTable(document: PdfDocument, table: Table): AsyncGene
     }
     drawRow(document, layout);
     isEmpty = false;
-    yield;
+    if (document.readableLength > 0) yield document.read(document.readableLength) as Buffer;
+    await setImmediate();
   }
   if (isEmpty && emptyText !== undefined) drawHeading(document, { title, description: emptyText }, 0);
 }

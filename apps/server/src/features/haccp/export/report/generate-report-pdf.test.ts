@@ -99,7 +99,7 @@ test('says that a time is uncertain', async () => {
 });
 
 test('shows a change of the limits and the first cycle that it applied to', async () => {
-  const { database, owner, machine, storeCycles, getPdfText } = await createExportContext();
+  const { database, owner, storeCycles, getPdfText } = await createExportContext();
   await database
     .insertInto('thresholdChanges')
     .values({

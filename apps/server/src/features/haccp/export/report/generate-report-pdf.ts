@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { createPdfDocument } from '../../../../adapters/pdf-document';
 import type { Database } from '../../../../database/connection';
 import { createDailyTable } from './daily-table';
@@ -40,12 +39,7 @@ export async function* generateReportPdf(database: Database, report: Report): As
     createGapTable(database, report),
     createMaintenanceTable(report),
   ];
-  for (const table of tables) {
-    for await (const _row of drawTable(document, table)) {
-      if (document.readableLength > 0) yield document.read(document.readableLength) as Buffer;
-      await setImmediate();
-    }
-  }
+  for (const table of tables) yield* drawTable(document, table);
   drawVerification(document, () => pageCount);
   document.end();
   yield* document as AsyncIterable<Buffer>;

@@ -1,4 +1,5 @@
 import type { CycleCounts, DayRange } from '@dishwasher/domain/haccp/cycle-schemas';
+import type { MaintenanceLog } from '@dishwasher/domain/maintenance/maintenance-schemas';
 import { getSiteDay } from '@dishwasher/domain/time/days';
 import type { Dependencies } from '../../../../dependencies';
 import { formatSiteTime, getDayAtSite } from '../../../../time/site-time';
@@ -11,7 +12,6 @@ import {
   listAppliedThresholds,
   listMaintenanceLogs,
   listThresholdChanges,
-  type MaintenanceLog,
   type ThresholdChange,
   type UncertainCycles,
 } from './report-queries';

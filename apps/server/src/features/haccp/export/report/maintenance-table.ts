@@ -17,11 +17,11 @@ export function createMaintenanceTable({ maintenanceLogs }: Report): Table {
       { header: 'Technician', width: 88 },
       { header: 'Work done', width: 287 },
     ],
-    rows: maintenanceLogs.map(({ doneOn, kind, technicianName, technicianCompany, notes }) => [
+    rows: maintenanceLogs.map(({ doneOn, kind, technicianName, notes, alarmCodes }) => [
       { text: formatDay(doneOn) },
       { text: KIND_LABELS[kind] },
-      { text: formatAuthorName(technicianName), detail: technicianCompany ?? undefined },
-      { text: notes },
+      { text: formatAuthorName(technicianName) },
+      { text: notes, detail: alarmCodes.length > 0 ? `Related alarms: ${alarmCodes.join(', ')}` : undefined },
     ]),
   };
 }

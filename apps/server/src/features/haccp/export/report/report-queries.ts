@@ -1,5 +1,5 @@
 import type { Thresholds } from '@dishwasher/domain/haccp/threshold-schemas';
-import type { MaintenanceKind } from '@dishwasher/domain/maintenance/maintenance-schemas';
+import type { MaintenanceLog } from '@dishwasher/domain/maintenance/maintenance-schemas';
 import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../../../database/connection';
 import { fetchPage } from '../../../../database/pagination';
@@ -7,6 +7,7 @@ import type { CycleDaysTable } from '../../../../database/record-tables';
 import type { Tables } from '../../../../database/tables';
 import { getTimeRange } from '../../../../time/site-time';
 import { selectUserName } from '../../../accounts/user-names';
+import { selectMaintenanceLogs } from '../../../maintenance/maintenance-logs';
 import { type ExportRequest, iteratePages } from '../export-request';
 
 export type CycleDay = Selectable<CycleDaysTable>;
@@ -20,14 +21,6 @@ export interface ThresholdChange {
   thresholds: Thresholds;
   reason: string;
   authorName: string | null;
-}
-
-export interface MaintenanceLog {
-  doneOn: string;
-  kind: MaintenanceKind;
-  notes: string;
-  technicianName: string | null;
-  technicianCompany: string | null;
 }
 
 export interface UncertainCycles {
@@ -103,16 +96,11 @@ export function listMaintenanceLogs(
   database: Database,
   { machine, range }: ExportRequest,
 ): Promise<MaintenanceLog[]> {
-  return database
-    .selectFrom('maintenanceLogs as logs')
-    .leftJoin('activeUsers as users', 'users.id', 'logs.technicianId')
-    .select(['doneOn', 'kind', 'notes', 'users.name as technicianName', 'users.company as technicianCompany'])
-    .where('ownerId', '=', machine.ownerId)
-    .where('machineId', '=', machine.id)
+  return selectMaintenanceLogs(database, machine)
     .where('doneOn', '>=', range.from ?? '-infinity')
     .where('doneOn', '<=', range.to ?? 'infinity')
     .orderBy('doneOn')
-    .orderBy('logs.sequence')
+    .orderBy('sequence')
     .execute();
 }
 
