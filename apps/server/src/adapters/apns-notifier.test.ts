@@ -99,7 +99,7 @@ test.each([
 ])('logs $status $reason and requests no retry', async (response) => {
   const { notifier, entries } = await startApnsServer(response);
 
-  expect(await notifier.sendPush(MESSAGE)).toBe('notConfigured');
+  expect(await notifier.sendPush(MESSAGE)).toBe('refused');
 
   expect(entries).toMatchObject([{ statusCode: response.status, reason: response.reason }]);
 });

@@ -75,7 +75,7 @@ export function createApnsNotifier(
         if (statusCode === UNREGISTERED_STATUS) return 'unregistered';
         // This includes BadDeviceToken, which a wrong APNS_ENVIRONMENT causes for every valid token.
         logger.error({ statusCode, reason }, 'APNs refused a push permanently; check the APNS_* settings');
-        return 'notConfigured';
+        return 'refused';
       }
     },
   };

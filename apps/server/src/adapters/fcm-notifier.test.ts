@@ -116,7 +116,7 @@ test.each([
 ])('logs %s and requests no retry', async (reason, response) => {
   const { notifier, entries } = await startGoogleServer(response);
 
-  expect(await notifier.sendPush(MESSAGE)).toBe('notConfigured');
+  expect(await notifier.sendPush(MESSAGE)).toBe('refused');
 
   expect(entries).toMatchObject([{ statusCode: response.status, reason }]);
 });

@@ -71,7 +71,7 @@ export function createFcmNotifier(
       // The status 404 alone can also mean that projectId does not exist.
       if (reason === 'UNREGISTERED') return 'unregistered';
       logger.error({ statusCode, reason }, 'FCM refused a push permanently; check FCM_SERVICE_ACCOUNT_FILE');
-      return 'notConfigured';
+      return 'refused';
     },
   };
 }

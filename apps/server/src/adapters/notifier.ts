@@ -7,8 +7,11 @@ export interface PushMessage {
   data: PushData;
 }
 
-/** `unregistered`: the token is no longer valid. `notConfigured`: its platform has no credentials. */
-export type PushOutcome = 'delivered' | 'unregistered' | 'notConfigured';
+/**
+ * `unregistered`: the token is no longer valid. `refused`: the service rejected the message permanently.
+ * `notConfigured`: the token's platform has no credentials.
+ */
+type PushOutcome = 'delivered' | 'unregistered' | 'refused' | 'notConfigured';
 
 export interface Notifier {
   /** Rejects if the delivery should be retried. */

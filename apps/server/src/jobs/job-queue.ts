@@ -11,7 +11,7 @@ export interface JobPayloads {
   purgeUser: { userId: string };
 }
 
-export type JobName = keyof JobPayloads;
+type JobName = keyof JobPayloads;
 export type JobHandlers = { [Name in JobName]: (payload: JobPayloads[Name]) => Promise<void> };
 
 export interface JobQueue {
