@@ -29,7 +29,7 @@ export function EmptyMachineList({ onRefresh }: { onRefresh: RefreshHandler }): 
           title={isInvited ? 'No machines yet' : 'Waiting for an invitation'}
           message={
             isInvited
-              ? 'Accept an invitation to see its machines here.'
+              ? 'Accept an invitation to get started.'
               : `No machines yet. Ask the kitchen manager to invite ${email} from the machine’s Team tab.`
           }
         />
