@@ -14,8 +14,10 @@ import { Column, Row } from '../../ui/flex';
 import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { ProgressRing } from '../../ui/progress-ring';
+import { useIsCompact } from '../../ui/theme';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { getDocumentTitle } from './document-title';
 import type { Transfer } from './download-manager';
 import { formatFileSize } from './file-size';
 import { useDocumentDownload } from './use-document-download';
@@ -27,9 +29,12 @@ interface DocumentRowProps {
 }
 
 export function DocumentRow({ machineId, document, icon }: DocumentRowProps): ReactElement {
+  const isCompact = useIsCompact();
   const { transfer, downloaded, ...actions } = useDocumentDownload(machineId, document);
-  const { title, version, sizeBytes } = document;
+  const { version, sizeBytes } = document;
+  const title = getDocumentTitle(document);
   const isCurrent = downloaded?.version === version;
+  const isOutdated = downloaded !== undefined && !isCurrent;
   const isDownloading = transfer?.status === 'downloading';
   const hasFailed = transfer?.status === 'failed';
   const { text, color } = describeDocument(document, downloaded?.version, transfer);
@@ -40,6 +45,7 @@ export function DocumentRow({ machineId, document, icon }: DocumentRowProps): Re
   }
 
   const downloadIcon = <Icon icon={hasFailed ? RotateCw : Download} color="accent" size={22} />;
+  const statusIcon = isCurrent ? CircleCheck : icon;
   const isDownloadRow = !downloaded && !isDownloading;
   return (
     <Row style={!isDownloadRow && styles.rowWithActions}>
@@ -48,7 +54,7 @@ export function DocumentRow({ machineId, document, icon }: DocumentRowProps): Re
           aria-label={
             isDownloading && !downloaded ? undefined : `${downloaded ? 'Open' : 'Download'} ${title}, ${text}`
           }
-          icon={isCurrent ? CircleCheck : icon}
+          icon={isCompact && isOutdated ? undefined : statusIcon}
           tone={isCurrent ? 'success' : 'accent'}
           title={title}
           subtitle={text}
@@ -64,7 +70,7 @@ export function DocumentRow({ machineId, document, icon }: DocumentRowProps): Re
           </ProgressRing>
         </RowAction>
       )}
-      {downloaded && !isDownloading && !isCurrent && (
+      {isOutdated && !isDownloading && (
         <RowAction
           label={`Update ${title} to version ${version}`}
           onPress={() => void actions.startDownload()}
@@ -89,12 +95,12 @@ function describeDocument(
   if (transfer?.status === 'downloading') {
     return { text: joinParts('Downloading', formatFileSize(sizeBytes, transfer.receivedByteCount)) };
   }
-  if (transfer?.status === 'failed') return { text: 'Download failed. Try again.', color: 'critical' };
+  if (transfer?.status === 'failed') return { text: 'Download failed · try again', color: 'critical' };
   // The title of a software note already names its version.
   const edition = kind === 'firmware' ? dayjs(publishedAt).format('D MMM YYYY') : `Version ${version}`;
   if (downloadedVersion === undefined) return { text: joinParts(edition, formatFileSize(sizeBytes)) };
   if (downloadedVersion === version) return { text: joinParts(edition, 'on this phone') };
-  return { text: `${edition} available\n${downloadedVersion} is on this phone`, color: 'accent' };
+  return { text: `${edition} available\nYou have version ${downloadedVersion}`, color: 'accent' };
 }
 
 interface RowActionProps {

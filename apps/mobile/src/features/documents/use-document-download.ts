@@ -9,6 +9,7 @@ import { useRuntime } from '../../api/runtime-context';
 import { useStore } from '../../api/store';
 import { useShowToast } from '../../ui/toast';
 import { listDownloadedVersions, type DownloadedVersion } from './document-files';
+import { getDocumentTitle } from './document-title';
 import type { Transfer } from './download-manager';
 import { useDownloadManager } from './downloads-provider';
 
@@ -33,7 +34,7 @@ export function useDocumentDownload(machineId: string, document: Document): Docu
 
   async function startDownload(): Promise<void> {
     if (runtime.connection.getState() === 'phoneOffline') {
-      return showToast({ icon: CloudOff, message: 'You’re offline. Connect to download this document.' });
+      return showToast({ icon: CloudOff, message: 'You’re offline. Connect to download.' });
     }
     const params = { machineId, documentId: document.id };
     const request = buildDownloadRequest(runtime, documentEndpoints.downloadDocument, { params });
@@ -42,7 +43,7 @@ export function useDocumentDownload(machineId: string, document: Document): Docu
     const isCompleted = outcome === 'completed';
     haptics.playFeedback(isCompleted ? 'success' : 'error');
     AccessibilityInfo.announceForAccessibility(
-      `${document.title} ${isCompleted ? 'is on this phone' : 'didn’t download'}`,
+      `${getDocumentTitle(document)} ${isCompleted ? 'is on this phone' : 'didn’t download'}`,
     );
   }
 
@@ -55,7 +56,7 @@ export function useDocumentDownload(machineId: string, document: Document): Docu
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await system.requestConfirmation({
       title: 'Remove from this phone?',
-      message: `You need a connection to download “${document.title}” again.`,
+      message: `You need a connection to download “${getDocumentTitle(document)}” again.`,
       confirmLabel: 'Remove',
       cancelLabel: 'Cancel',
       isDestructive: true,

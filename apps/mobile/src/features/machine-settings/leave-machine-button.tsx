@@ -1,12 +1,10 @@
 import { teamEndpoints } from '@dishwasher/domain/team/team-endpoints';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
-import { getErrorText } from '../../api/error-texts';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { useDevice } from '../../device/device-context';
+import { useShowError } from '../../shared/use-show-error';
 import { WriteButton } from '../../shared/write-button';
-import { useShowToast } from '../../ui/toast';
 import { useCloseMachine } from './use-close-machine';
 
 interface LeaveMachineButtonProps {
@@ -16,11 +14,11 @@ interface LeaveMachineButtonProps {
 
 export function LeaveMachineButton({ machineId, nickname }: LeaveMachineButtonProps): ReactElement {
   const { system } = useDevice();
-  const showToast = useShowToast();
+  const showError = useShowError();
   const closeMachine = useCloseMachine(machineId);
   const departure = useApiMutation(teamEndpoints.leaveMachine, {
     onSuccess: () => closeMachine(`You left ${nickname}.`),
-    onError: (error) => showToast({ icon: CircleAlert, message: getErrorText(error) }),
+    onError: showError,
   });
 
   async function confirmLeaving(): Promise<void> {

@@ -1,14 +1,13 @@
 import { notificationEndpoints } from '@dishwasher/domain/notifications/notification-endpoints';
 import Bell from 'lucide-react-native/icons/bell';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getErrorText } from '../../api/error-texts';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { formatDay } from '../../format/times';
 import { PagedList } from '../../shared/paged-list';
 import { QueryView } from '../../shared/query-view';
 import { useClock } from '../../shared/use-clock';
+import { useShowError } from '../../shared/use-show-error';
 import { WriteButton } from '../../shared/write-button';
 import { EmptyState } from '../../ui/empty-state';
 import { ListGroupItem } from '../../ui/list-group';
@@ -17,7 +16,6 @@ import { LargeHeader } from '../../ui/screen-header';
 import { ScrollContent } from '../../ui/scroll-content';
 import { SectionHeader } from '../../ui/section-header';
 import { SkeletonBlock, SkeletonRows } from '../../ui/skeleton';
-import { useShowToast } from '../../ui/toast';
 import { SPACING } from '../../ui/tokens';
 import { createInboxItems, getPhoneDay, type InboxItem } from './inbox-items';
 import { useNotificationsQuery, useUnreadCount } from './notification-queries';
@@ -88,10 +86,10 @@ export function InboxScreen(): ReactElement {
 }
 
 function MarkAllReadButton(): ReactElement {
-  const showToast = useShowToast();
+  const showError = useShowError();
   const { mutate: markRead, isPending } = useApiMutation(notificationEndpoints.markNotificationsRead, {
     invalidates: ['notifications'],
-    onError: (error) => showToast({ icon: CircleAlert, message: getErrorText(error) }),
+    onError: showError,
   });
   return (
     <WriteButton

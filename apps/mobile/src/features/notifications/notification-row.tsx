@@ -3,13 +3,10 @@ import dayjs from 'dayjs';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import Info from 'lucide-react-native/icons/info';
-import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import ShieldX from 'lucide-react-native/icons/shield-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import TimerOff from 'lucide-react-native/icons/timer-off';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
@@ -19,6 +16,7 @@ import type { Tone } from '../../ui/colors';
 import { ListRow } from '../../ui/list-row';
 import { useColors } from '../../ui/theme';
 import { RADIUS } from '../../ui/tokens';
+import { SEVERITY_APPEARANCES } from '../alarms/severity-appearance';
 
 interface KindAppearance {
   icon: LucideIcon;
@@ -28,9 +26,9 @@ interface KindAppearance {
 }
 
 const KIND_APPEARANCES: Record<NotificationKind, KindAppearance> = {
-  criticalAlarm: { icon: OctagonAlert, tone: 'critical' },
-  warningAlarm: { icon: TriangleAlert, tone: 'warning' },
-  infoAlarm: { icon: Info, tone: 'accent' },
+  criticalAlarm: SEVERITY_APPEARANCES.critical,
+  warningAlarm: SEVERITY_APPEARANCES.warning,
+  infoAlarm: SEVERITY_APPEARANCES.info,
   commandAccepted: { icon: Check, tone: 'success', showsBody: true },
   commandRejected: { icon: CircleX, tone: 'critical', showsBody: true },
   commandExpired: { icon: TimerOff, tone: 'neutral', showsBody: true },

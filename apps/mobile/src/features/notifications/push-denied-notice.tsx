@@ -14,8 +14,8 @@ export function PushDeniedNotice(): ReactElement | null {
       <Notice
         tone="neutral"
         icon={BellOff}
-        title="Notifications are off on this phone"
-        message="Alarms and other messages appear only in your inbox."
+        title="Notifications are off"
+        message="On this phone, alarms appear only in your inbox."
         action={{ label: 'Open Settings', onPress: () => void system.openSettings() }}
       />
     </View>

@@ -31,8 +31,8 @@ export function usePushPermissionState(): PushPermission {
   }
 
   // After a first refusal Android still reports 'undetermined', so the status alone would prompt again.
-  const requestPermissionOnce = useEffectEvent(async () => {
-    if ((await storage.getItem(WAS_REQUESTED_KEY)) === null) await requestPermission();
+  const requestPermissionOnce = useEffectEvent(() => {
+    void storage.getItem(WAS_REQUESTED_KEY).then((mark) => (mark === null ? requestPermission() : undefined));
   });
 
   useEffect(() => {
@@ -42,7 +42,7 @@ export function usePushPermissionState(): PushPermission {
   }, [connectivity, push]);
 
   useEffect(() => {
-    if (hasMachine && status === 'undetermined') void requestPermissionOnce();
+    if (hasMachine && status === 'undetermined') requestPermissionOnce();
   }, [hasMachine, status]);
 
   return { status, requestPermission };

@@ -3,6 +3,8 @@ import { passwordChangeSchema } from '@dishwasher/domain/accounts/account-schema
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { getErrorCode } from '../../api/api-error';
+import { ERROR_TEXTS } from '../../api/error-texts';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { ErrorNotice } from '../../shared/error-notice';
 import { useCloseForm } from '../../shared/use-close-form';
@@ -15,12 +17,16 @@ import { ScreenHeader } from '../../ui/screen-header';
 import { getNextFieldProps } from '../../ui/text-field';
 
 export function ChangePasswordScreen(): ReactElement {
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(passwordChangeSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
   const closeForm = useCloseForm(formState.isDirty);
   const change = useApiMutation(accountEndpoints.changePassword, {
+    onError: (error) => {
+      if (getErrorCode(error) === 'wrongPassword')
+        setError('currentPassword', { message: ERROR_TEXTS.wrongPassword });
+    },
     onSuccess: () => closeForm('Your password is changed.'),
   });
   const submitForm = handleSubmit((body) => change.mutate({ body }));
@@ -31,7 +37,7 @@ export function ChangePasswordScreen(): ReactElement {
       <FormContent
         footer={
           <>
-            <ErrorNotice error={change.error} />
+            {getErrorCode(change.error) !== 'wrongPassword' && <ErrorNotice error={change.error} />}
             <Button
               label="Save new password"
               isLoading={change.isPending}

@@ -4,6 +4,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { getErrorCode } from '../../api/api-error';
+import { ERROR_TEXTS } from '../../api/error-texts';
 import { useRuntime } from '../../api/runtime-context';
 import { endSession } from '../../api/session';
 import { useApiMutation } from '../../api/use-api-mutation';
@@ -26,11 +28,15 @@ export function DeletionForm(): ReactElement {
   const runtime = useRuntime();
   const { role, email } = useUser();
   const showToast = useShowToast();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(accountDeletionSchema),
     defaultValues: { password: '' },
   });
   const deletion = useApiMutation(accountEndpoints.deleteAccount, {
+    onError: (error) => {
+      if (getErrorCode(error) === 'wrongPassword')
+        setError('password', { message: ERROR_TEXTS.wrongPassword });
+    },
     onSuccess: async () => {
       await endSession(runtime);
       // The live connection may have ended the session first, which would invite the user to sign in again.
@@ -53,7 +59,7 @@ export function DeletionForm(): ReactElement {
     <FormContent
       footer={
         <>
-          <ErrorNotice error={deletion.error} />
+          {getErrorCode(deletion.error) !== 'wrongPassword' && <ErrorNotice error={deletion.error} />}
           <Button
             label="Delete my account"
             variant="destructive"

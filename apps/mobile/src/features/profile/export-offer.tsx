@@ -49,7 +49,7 @@ export function ExportOffer({ machines, onContinue }: ExportOfferProps): ReactEl
         renderItem={({ item: machine, index }) => (
           <ListGroupItem isFirst={index === 0} isLast={index === machines.length - 1}>
             <ListRow
-              aria-label={`Export the records of ${machine.nickname}`}
+              accessibilityHint="Exports its records"
               icon={FileDown}
               title={machine.nickname}
               subtitle={machine.siteName}

@@ -3,12 +3,11 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useUser } from '../../api/user-context';
-import { joinParts } from '../../format/numbers';
 import { Card } from '../../ui/card';
 import { Chip } from '../../ui/chip';
 import { Column, Row } from '../../ui/flex';
 import { Text } from '../../ui/text';
-import { useColors } from '../../ui/theme';
+import { useColors, useIsCompact } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 
 const ROLE_APPEARANCES = {
@@ -23,23 +22,29 @@ function getInitials(name: string): string {
 
 export function ProfileCard(): ReactElement {
   const colors = useColors();
+  const isCompact = useIsCompact();
   const { name, email, role, certificationNo } = useUser();
   const { label, icon } = ROLE_APPEARANCES[role];
   return (
     <Card accessible>
       <Row gap="lg">
-        <Column aria-hidden style={[styles.avatar, { backgroundColor: colors.accent }]}>
-          <Text variant="title" color="onAccent" maxFontSizeMultiplier={1}>
-            {getInitials(name)}
-          </Text>
-        </Column>
+        {!isCompact && (
+          <Column aria-hidden style={[styles.avatar, { backgroundColor: colors.accent }]}>
+            <Text variant="title" color="onAccent" maxFontSizeMultiplier={1}>
+              {getInitials(name)}
+            </Text>
+          </Column>
+        )}
         <Column flex={1}>
           <Text variant="headline">{name}</Text>
           <Text variant="secondary" color="textMuted">
             {email}
           </Text>
+          {certificationNo !== null && (
+            <Text variant="secondary" color="textMuted">{`Certification ${certificationNo}`}</Text>
+          )}
           <Row style={styles.role}>
-            <Chip label={joinParts(label, certificationNo)} icon={icon} tone="accent" />
+            <Chip label={label} icon={icon} tone="accent" />
           </Row>
         </Column>
       </Row>

@@ -63,7 +63,7 @@ export function ProfileScreen(): ReactElement {
           <ListRow
             icon={Bell}
             title="Notifications"
-            subtitle={isPushPermitted ? 'Choose what reaches you' : 'Off on this phone'}
+            subtitle={isPushPermitted ? 'On for this phone' : 'Off for this phone'}
             onPress={() => router.navigate('/account/notifications')}
           />
           <ListRow

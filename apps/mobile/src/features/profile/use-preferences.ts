@@ -1,12 +1,10 @@
 import { accountEndpoints } from '@dishwasher/domain/accounts/account-endpoints';
 import type { User } from '@dishwasher/domain/accounts/account-schemas';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { getErrorText } from '../../api/error-texts';
 import { useRuntime } from '../../api/runtime-context';
 import { updateSessionUser } from '../../api/session';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { useUser } from '../../api/user-context';
-import { useShowToast } from '../../ui/toast';
+import { useShowError } from '../../shared/use-show-error';
 
 type Preferences = Pick<User, 'temperatureUnit' | 'disabledPushTemplates'>;
 
@@ -14,11 +12,11 @@ type Preferences = Pick<User, 'temperatureUnit' | 'disabledPushTemplates'>;
 export function usePreferences(): [Preferences, (change: Partial<Preferences>) => void] {
   const runtime = useRuntime();
   const user = useUser();
-  const showToast = useShowToast();
+  const showError = useShowError();
   const update = useApiMutation(accountEndpoints.updateProfile, {
     isSilent: true,
     onSuccess: (updatedUser) => updateSessionUser(runtime, updatedUser),
-    onError: (error) => showToast({ icon: CircleAlert, message: getErrorText(error) }),
+    onError: showError,
   });
   const preferences = update.isPending ? { ...user, ...update.variables.body } : user;
   return [preferences, (body) => update.mutate({ body })];
