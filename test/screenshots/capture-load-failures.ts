@@ -36,7 +36,10 @@ export async function captureLoadFailures(
   await waitForText(page, 'Offline – data from');
   await captureState(`${name}-offline`);
 
-  await phone.stubResponses(pattern, 403, { code: 'machineAccessDenied', message: 'stubbed refusal' });
+  await phone.stubResponses('^GET /machines/', 403, {
+    code: 'machineAccessDenied',
+    message: 'stubbed refusal',
+  });
   await phone.setNetworkMode('online');
   await waitForText(page, 'No access');
   await captureState(`${name}-no-access`);

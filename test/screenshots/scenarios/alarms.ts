@@ -20,6 +20,7 @@ export async function captureActiveAlarms({ backend, page, launchApp, captureSta
   await captureState('acknowledged');
   await backend.control.updateMachine(machine.serial, { alarms: [] });
   await waitForText(page, 'No active alarms');
+  await page.getByText('No active alarms').scrollIntoViewIfNeeded();
   await captureState('none-active');
   await page
     .getByRole('button', { name: /Boiler is not heating/ })
@@ -40,7 +41,13 @@ export async function captureLoading(context: ScenarioContext) {
   });
 }
 
-export async function captureManagerView({ backend, page, launchApp, captureState }: ScenarioContext) {
+export async function captureManagerView({
+  backend,
+  page,
+  launchApp,
+  quitApp,
+  captureState,
+}: ScenarioContext) {
   const { manager, machine } = await backend.createManagerWithMachine();
   await launchApp({ account: manager, path: `/machines/${machine.id}/alarms` });
   await waitForText(page, 'No active alarms');
@@ -51,6 +58,8 @@ export async function captureManagerView({ backend, page, launchApp, captureStat
   await waitForText(page, 'Boiler is not heating');
   await captureState('manager');
   await backend.control.silenceMachine(machine.serial, 600);
+  await quitApp();
+  await launchApp({ path: `/machines/${machine.id}/alarms` });
   await waitForText(page, 'Machine offline');
   await captureState('machine-offline');
 }

@@ -31,7 +31,7 @@ export async function captureLogForm({ backend, page, phone, launchApp, captureS
   await captureState('form');
   await clickButton(page, 'Date: Today');
   await captureState('form-date');
-  await page.keyboard.press('Escape');
+  await page.getByRole('dialog').getByText('1', { exact: true }).click();
   await phone.setNetworkMode('airplane');
   await clickButton(page, 'Save to history');
   await captureState('form-offline');

@@ -73,6 +73,9 @@ export async function captureConflict(context: ScenarioContext) {
   await captureState('discard-confirm');
   await phone.pressDialogButton('Keep editing');
   await backend.control.silenceMachine(machine.serial, 600);
+  await phone.setNetworkMode('airplane');
+  await waitForText(page, 'Offline – data from');
+  await phone.setNetworkMode('online');
   await waitForText(page, 'The machine is offline');
   await captureState('machine-offline');
 }

@@ -47,6 +47,16 @@ export async function captureLoading(context: ScenarioContext) {
   });
 }
 
+export async function captureManyMachines({ backend, page, launchApp, captureState }: ScenarioContext) {
+  const { manager, machine } = await backend.createManagerWithMachine();
+  for (let number = 2; number <= 50; number += 1) {
+    await backend.createPairedMachine(manager, { nickname: `Canteen ${number}`, connect: false });
+  }
+  await launchApp({ account: manager, path: `/machines/${machine.id}/invite` });
+  await page.getByRole('checkbox', { name: 'All 50 machines' }).click();
+  await captureState('invite-many-machines');
+}
+
 export async function captureReceivedInvitations({
   backend,
   page,

@@ -78,6 +78,7 @@ export function AlarmsScreen(): ReactElement {
         ) : (
           <>
             <PagedList
+              tabIndex={0}
               query={query}
               data={alarms}
               renderItem={renderAlarm}

@@ -12,8 +12,8 @@ export const KIND_APPEARANCES: Record<
   MaintenanceKind,
   { title: string; subtitle: string; icon: LucideIcon }
 > = {
-  ordinary: { title: 'Ordinary', subtitle: 'Periodic service. Resets the due date.', icon: CalendarCheck },
-  extraordinary: { title: 'Extraordinary', subtitle: 'A repair or an unplanned visit.', icon: Wrench },
+  ordinary: { title: 'Ordinary', subtitle: 'Resets the due date', icon: CalendarCheck },
+  extraordinary: { title: 'Extraordinary', subtitle: 'A repair or call-out', icon: Wrench },
 };
 
 export const SCHEDULE_TONES = {

@@ -52,7 +52,7 @@ export function MaintenanceForm({ machineId }: { machineId: string }): ReactElem
         control={control}
         name="notes"
         label="What was done"
-        placeholder="Parts replaced, checks made, advice given"
+        placeholder="Parts replaced, checks made"
         multiline
       />
       <Controller

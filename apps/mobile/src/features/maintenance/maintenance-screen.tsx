@@ -9,7 +9,8 @@ import { PagedList } from '../../shared/paged-list';
 import { QueryView } from '../../shared/query-view';
 import { WriteButton } from '../../shared/write-button';
 import { ActionBar } from '../../ui/action-bar';
-import { EmptyState } from '../../ui/empty-state';
+import { ListGroup } from '../../ui/list-group';
+import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
 import { SkeletonBlock } from '../../ui/skeleton';
 import { useSiteToday } from '../haccp/use-site-today';
@@ -52,19 +53,22 @@ export function MaintenanceScreen(): ReactElement {
               ListHeaderComponent={
                 <>
                   {schedule && <ScheduleCard schedule={schedule} />}
-                  {logs.length > 0 && <SectionHeader title="History" isListItem />}
+                  <SectionHeader title="History" isListItem />
                 </>
               }
               ListEmptyComponent={
-                <EmptyState
-                  icon={ClipboardList}
-                  title="Nothing logged yet"
-                  message={
-                    isTechnician
-                      ? 'Log each visit, so the kitchen has a record to show.'
-                      : 'Your technician’s visits will be recorded here.'
-                  }
-                />
+                <ListGroup>
+                  <ListRow
+                    icon={ClipboardList}
+                    tone="neutral"
+                    title="Nothing logged yet"
+                    subtitle={
+                      isTechnician
+                        ? 'Log each visit, so the kitchen has a record to show.'
+                        : 'Your technician’s visits will be recorded here.'
+                    }
+                  />
+                </ListGroup>
               }
             />
             {isTechnician && (

@@ -7,6 +7,7 @@ import { Column, Row } from '../../ui/flex';
 import { IconTile } from '../../ui/icon-tile';
 import { ListGroup } from '../../ui/list-group';
 import { Text } from '../../ui/text';
+import { useIsCompact } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { ValueRow } from '../../ui/value-row';
 import { describeSchedule, SCHEDULE_TONES } from './maintenance-appearance';
@@ -17,6 +18,7 @@ function formatDate(day: string): string {
 
 export function ScheduleCard({ schedule }: { schedule: MaintenanceSchedule }): ReactElement {
   const { status, dueOn, remainingCycles, lastDoneOn } = schedule;
+  const isCompact = useIsCompact();
   const tone = SCHEDULE_TONES[status];
   return (
     <ListGroup>
@@ -26,7 +28,7 @@ export function ScheduleCard({ schedule }: { schedule: MaintenanceSchedule }): R
           <Text variant="secondary" color="textMuted">
             Ordinary maintenance
           </Text>
-          <Text variant="title" color={tone === 'accent' ? 'text' : tone}>
+          <Text variant={isCompact ? 'headline' : 'title'} color={tone === 'accent' ? 'text' : tone}>
             {describeSchedule(schedule)}
           </Text>
         </Column>

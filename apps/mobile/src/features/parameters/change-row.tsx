@@ -6,6 +6,7 @@ import { useUser } from '../../api/user-context';
 import { Column, Row } from '../../ui/flex';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
+import { useIsCompact } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { formatValue } from './parameter-values';
 
@@ -17,6 +18,7 @@ interface ChangeRowProps {
 /** One parameter's old and new value, as a row of a `ListGroup`. */
 export function ChangeRow({ change, warning }: ChangeRowProps): ReactElement {
   const { temperatureUnit } = useUser();
+  const isCompact = useIsCompact();
   const fromText = formatValue(change, change.fromValue, temperatureUnit);
   const toText = formatValue(change, change.toValue, temperatureUnit);
   return (
@@ -24,11 +26,10 @@ export function ChangeRow({ change, warning }: ChangeRowProps): ReactElement {
       accessible
       role="group"
       aria-label={`${change.label}, ${change.code}, from ${fromText} to ${toText}. ${warning ?? ''}`.trim()}
-      gap="sm"
-      isWrapping
-      style={styles.row}
+      gap="xs"
+      style={[styles.row, isCompact && styles.stacked]}
     >
-      <Column style={styles.label}>
+      <Column flex={isCompact ? undefined : 1}>
         <Text weight="semibold">{change.label}</Text>
         <Text variant="secondary" color={warning ? 'warning' : 'textMuted'}>
           {warning ?? change.code}
@@ -47,5 +48,5 @@ export function ChangeRow({ change, warning }: ChangeRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
 });

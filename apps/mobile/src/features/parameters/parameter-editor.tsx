@@ -13,7 +13,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Notice } from '../../ui/notice';
 import { SheetContent } from '../../ui/sheet';
 import { useIsCompact } from '../../ui/theme';
-import { BUTTON_HEIGHT, MIN_TARGET_SIZE } from '../../ui/tokens';
+import { BUTTON_HEIGHT, MIN_TARGET_SIZE, SPACING } from '../../ui/tokens';
 import { addStep, formatValue, getDisplayUnit, getDisplayValue, parseInput } from './parameter-values';
 import { RangeScale } from './range-scale';
 import { ValueInput } from './value-input';
@@ -63,7 +63,7 @@ export function ParameterEditor({
         />
       }
     >
-      <Card>
+      <Card style={{ gap: SPACING.lg }}>
         <Row gap="xs">
           <IconButton
             icon={Minus}

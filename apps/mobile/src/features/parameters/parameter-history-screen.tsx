@@ -31,11 +31,17 @@ export function ParameterHistoryScreen(): ReactElement {
               <EmptyState
                 icon={History}
                 title="No changes yet"
-                message="When a technician changes a setting from the app, you’ll see who changed what, and when."
+                message="Changes made from the app show here, with who made them and when."
               />
             </ScrollContent>
           ) : (
-            <PagedList query={query} data={entries} renderItem={renderEntry} keyExtractor={({ id }) => id} />
+            <PagedList
+              tabIndex={0}
+              query={query}
+              data={entries}
+              renderItem={renderEntry}
+              keyExtractor={({ id }) => id}
+            />
           )
         }
       </QueryView>

@@ -59,7 +59,7 @@ export function ParameterList({ parameters, drafts, onEdit, onRefresh }: Paramet
       ListHeaderComponent={
         <Column gap="md">
           <SearchField label="Search by name or code" value={searchText} onChange={setSearchText} />
-          {isReadOnly && <Notice tone="neutral" message="Only a technician can change these settings." />}
+          {isReadOnly && <Notice tone="neutral" message="Only a technician can change these." />}
         </Column>
       }
       ListEmptyComponent={

@@ -33,7 +33,9 @@ export function ParameterRow({ parameter, draft, onEdit }: ParameterRowProps): R
   const machineValueText = formatValue(parameter, parameter.value, temperatureUnit);
   const draftNote = draft && `${draft.hasConflict ? 'now' : 'was'} ${machineValueText}`;
   const draftTone = draft?.hasConflict ? 'warning' : 'accent';
-  const spokenText = joinParts(parameter.label, valueText, draftNote && `not saved, ${draftNote}`, subtitle);
+  const spokenText = [parameter.label, subtitle, valueText, draftNote, draft && 'not saved']
+    .filter(Boolean)
+    .join(', ');
   return (
     <ListRow
       accessible

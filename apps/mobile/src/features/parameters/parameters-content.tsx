@@ -1,7 +1,7 @@
 import { DEFAULT_THRESHOLDS } from '@dishwasher/domain/haccp/threshold-schemas';
 import { getHaccpLimit } from '@dishwasher/domain/parameters/parameter-rules';
 import type { Parameter, ParameterBatch } from '@dishwasher/domain/parameters/parameter-schemas';
-import { useEffect, useState, type ReactElement } from 'react';
+import { Fragment, useEffect, useState, type ReactElement } from 'react';
 import { useMachineQuery } from '../../api/machine-queries';
 import { useDiscardConfirmation } from '../../shared/use-discard-confirmation';
 import { ActionBar } from '../../ui/action-bar';
@@ -40,6 +40,7 @@ export function ParametersContent({ parameters, onRefresh }: ParametersContentPr
   const { progress, sendCommand } = useCommandFlow(machineId, { onAccepted: discardDrafts });
   const [sheetView, setSheetView] = useState<SheetView>({ type: 'review' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [openCount, setOpenCount] = useState(0);
   const isSending = progress?.isFinished === false;
   const isFinished = progress?.isFinished === true;
   const conflicts = drafts.filter(({ hasConflict }) => hasConflict);
@@ -52,6 +53,7 @@ export function ParametersContent({ parameters, onRefresh }: ParametersContentPr
 
   function openSheet(view: SheetView): void {
     setSheetView(view);
+    setOpenCount(openCount + 1);
     setIsSheetOpen(true);
   }
 
@@ -77,7 +79,6 @@ export function ParametersContent({ parameters, onRefresh }: ParametersContentPr
       const { parameter } = sheetView;
       return (
         <ParameterEditor
-          key={parameter.code}
           parameter={parameter}
           initialValue={drafts.find(({ code }) => code === parameter.code)?.value ?? parameter.value}
           haccpLimit={getHaccpLimit(parameter, parameters, thresholds)}
@@ -118,7 +119,8 @@ export function ParametersContent({ parameters, onRefresh }: ParametersContentPr
         />
       )}
       <Sheet isOpen={isSheetOpen} onClose={closeSheet}>
-        {renderSheetContent()}
+        {/* On iOS a closed sheet keeps its children mounted, so the key resets their state. */}
+        <Fragment key={openCount}>{renderSheetContent()}</Fragment>
       </Sheet>
     </>
   );

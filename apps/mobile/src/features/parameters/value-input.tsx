@@ -8,8 +8,8 @@ import { FONT_FAMILIES, TEXT_VARIANTS } from '../../ui/typography';
 
 const { fontSize, maxScale } = TEXT_VARIANTS.display;
 
-/** The advance of a tabular digit in Inter Semibold, in em. */
-const DIGIT_WIDTH_EM = 0.66;
+/** The advance of a tabular digit in Inter Semibold, in em. A decimal separator takes half of it. */
+const DIGIT_WIDTH_EM = 0.68;
 
 interface ValueInputProps {
   label: string;
@@ -31,7 +31,8 @@ export function ValueInput({
 }: ValueInputProps): ReactElement {
   const colors = useColors();
   const fontScale = Math.min(useWindowDimensions().fontScale, maxScale);
-  const width = Math.max(text.length, 2) * DIGIT_WIDTH_EM * fontSize * fontScale;
+  const separatorCount = text.match(/[.,]/g)?.length ?? 0;
+  const width = (Math.max(text.length, 2) - separatorCount / 2) * DIGIT_WIDTH_EM * fontSize * fontScale;
   return (
     <Row flex={1} gap="xs" justify="center" align="baseline">
       <TextInput
@@ -50,7 +51,13 @@ export function ValueInput({
             : { width, color: colors.text, borderBottomColor: colors.controlBorder },
         ]}
       />
-      <Text variant="headline" color="textMuted" maxFontSizeMultiplier={maxScale} style={styles.unit}>
+      <Text
+        variant="title"
+        weight="semibold"
+        color="textMuted"
+        maxFontSizeMultiplier={maxScale}
+        style={styles.unit}
+      >
         {unit}
       </Text>
     </Row>

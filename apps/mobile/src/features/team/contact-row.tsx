@@ -18,10 +18,10 @@ interface ContactRowProps {
 }
 
 export function ContactRow({ icon, tone, name, details, action }: ContactRowProps): ReactElement {
-  const isCompact = useIsCompact();
+  const isIconHidden = useIsCompact() && Boolean(action);
   return (
     <Row gap="md" style={styles.row}>
-      {!isCompact && <IconTile icon={icon} tone={tone} />}
+      {!isIconHidden && <IconTile icon={icon} tone={tone} />}
       <Column flex={1}>
         <Text weight="semibold">{name}</Text>
         {details.filter(Boolean).map((detail) => (

@@ -26,9 +26,9 @@ export function InviteForm({ machineId, machines }: InviteFormProps): ReactEleme
   const closeForm = useCloseForm(formState.isDirty);
   const mutation = useApiMutation(teamEndpoints.inviteToMachines, {
     invalidates: ['team'],
-    onSuccess: ({ items }, { body }) => {
+    onSuccess: ({ items }) => {
       const hasAccess = items.every(({ state }) => state === 'accepted');
-      closeForm(hasAccess ? `${body.email} already has access.` : `${body.email} is invited.`);
+      closeForm(hasAccess ? 'This technician already has access.' : 'Technician invited.');
     },
   });
   const submitForm = handleSubmit((body) => mutation.mutate({ body }));
@@ -51,10 +51,6 @@ export function InviteForm({ machineId, machines }: InviteFormProps): ReactEleme
         // Autofill would offer the owner's own address.
         autoComplete="off"
       />
-      <Notice
-        tone="neutral"
-        message="A technician sees alarms and records, changes settings and logs maintenance, but can’t start programs. You can revoke access at any time."
-      />
       {machines.length > 1 && (
         <Controller
           control={control}
@@ -72,6 +68,10 @@ export function InviteForm({ machineId, machines }: InviteFormProps): ReactEleme
           )}
         />
       )}
+      <Notice
+        tone="neutral"
+        message="A technician sees alarms and records, changes settings and logs maintenance, but can’t start programs. You can revoke access at any time."
+      />
     </FormContent>
   );
 }

@@ -20,7 +20,7 @@ export function TechnicianList({ invitations }: { invitations: Invitation[] }): 
       <InvitationSection title="Technicians with access" invitations={accepted} />
       {accepted.length > 0 && (
         <Text variant="caption" color="textMuted" style={{ paddingHorizontal: SPACING.xs }}>
-          Certification numbers are self-declared and haven’t been checked.
+          Certification numbers are self-declared, not verified.
         </Text>
       )}
       <InvitationSection title="Waiting for an answer" invitations={pending} />
