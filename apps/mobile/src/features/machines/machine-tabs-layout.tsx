@@ -48,7 +48,7 @@ export function MachineTabsLayout(): ReactElement {
             )}
           >
             {MACHINE_TABS.map(({ key }) => (
-              <Tabs.Screen key={key} name={key} initialParams={{ machineId }} />
+              <Tabs.Screen key={key} name={key} />
             ))}
           </Tabs>
         )}
