@@ -5,16 +5,17 @@ interface Entry<Item, Result> {
 }
 
 /**
- * Group commit without a timer: items that arrive while a batch runs form the next batch. Each item's
+ * Group commit without a timer: items that arrive while `maxConcurrency` batches run form the next batch. Each item's
  * promise resolves with its batch's result. The items of a failed batch are retried separately, so that
  * one item cannot fail another.
  */
 export function createBatcher<Item, Result>(
   maxBatchSize: number,
   processBatch: (items: Item[]) => Promise<Result>,
+  maxConcurrency = 1,
 ): (item: Item) => Promise<Result> {
   const queue: Entry<Item, Result>[] = [];
-  let isDraining = false;
+  let workerCount = 0;
 
   async function settleEntries(entries: Entry<Item, Result>[]): Promise<void> {
     try {
@@ -28,14 +29,14 @@ export function createBatcher<Item, Result>(
 
   async function drainQueue(): Promise<void> {
     while (queue.length > 0) await settleEntries(queue.splice(0, maxBatchSize));
-    isDraining = false;
+    workerCount -= 1;
   }
 
   return (item) =>
     new Promise((resolve, reject) => {
       queue.push({ item, resolve, reject });
-      if (isDraining) return;
-      isDraining = true;
+      if (workerCount === maxConcurrency) return;
+      workerCount += 1;
       setImmediate(() => void drainQueue());
     });
 }

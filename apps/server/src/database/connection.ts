@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction as KyselyTransaction } from 'kysely';
 import pg from 'pg';
+import { releaseRowsPlugin } from './release-rows-plugin';
 import type { Tables } from './tables';
 
 /** A connection pool or a transaction. */
@@ -31,6 +32,6 @@ export function connectDatabase(databaseUrl: string, onConnectionError: (error: 
   pool.on('error', onConnectionError);
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [releaseRowsPlugin, new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -51,7 +51,14 @@ export interface MachinesTable {
   isMaintenanceReminderSent: Generated<boolean>;
 }
 
-export type Readings = Omit<MachineState, 'status' | 'lastSeenAt' | 'activeAlarms'>;
+/** Most readings are replaced unread, so their times are formatted only on reading. */
+export interface Readings extends Omit<
+  MachineState,
+  'status' | 'lastSeenAt' | 'activeAlarms' | 'phaseEndsAt' | 'cycleEndsAt'
+> {
+  phaseEndsAtMs: number | null;
+  cycleEndsAtMs: number | null;
+}
 
 export interface MachineStatesTable {
   machineId: string;

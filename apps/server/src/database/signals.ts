@@ -1,11 +1,11 @@
 import type { MachineResource, UserResource } from '@dishwasher/domain/events/event-schemas';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from './connection';
 
 export const SIGNAL_CHANNEL = 'signals';
 
-// A NOTIFY payload holds under 8,000 bytes, and a quoted id takes 39.
-const MAX_IDS_PER_SIGNAL = 200;
+// A NOTIFY payload holds under 8,000 bytes, and a quoted id takes 40 with its separator.
+const MAX_IDS_PER_SIGNAL = 190;
 
 /** A message to every server instance, delivered when its transaction commits. It carries ids only. */
 export type Signal =
@@ -42,10 +42,11 @@ export async function emitUserChange(
   await emitSignals(database, [{ type: 'userChanged', userId, resources }]);
 }
 
-export function createTelemetrySignals(machineIds: string[]): Signal[] {
-  const signals: Signal[] = [];
-  for (let index = 0; index < machineIds.length; index += MAX_IDS_PER_SIGNAL) {
-    signals.push({ type: 'telemetry', machineIds: machineIds.slice(index, index + MAX_IDS_PER_SIGNAL) });
-  }
-  return signals;
+/** Returns a query that emits `telemetry` signals for the `machine_id` column of `relation`. */
+export function selectTelemetrySignals(relation: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`
+    select pg_notify(${SIGNAL_CHANNEL}, json_build_object('type', 'telemetry', 'machineIds', json_agg(machine_id))::text)
+    from (select machine_id, row_number() over () / ${MAX_IDS_PER_SIGNAL} as signal_index from ${relation}) as numbered
+    group by signal_index
+  `;
 }

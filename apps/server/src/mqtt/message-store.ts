@@ -6,6 +6,7 @@ import {
   telemetryMessageSchema,
 } from '@dishwasher/domain/protocol/message-schemas';
 import { MACHINE_TOPICS } from '@dishwasher/domain/protocol/topics';
+import { z } from 'zod';
 import { createBatcher } from '../database/batcher';
 import type { Transaction } from '../database/connection';
 import type { Dependencies } from '../dependencies';
@@ -15,6 +16,8 @@ import { storeConfigurations } from '../features/machines/store-configurations';
 import type { MachineIdentity } from '../features/provisioning/machine-credentials';
 import { storeRejectedMessages } from '../features/telemetry/rejected-messages';
 import { storeTelemetry } from '../features/telemetry/store-telemetry';
+import { createTelemetryReport, type TelemetryReport } from '../features/telemetry/telemetry-state';
+import { updateReadings } from '../features/telemetry/update-readings';
 import { InvalidMessageError, parseMessage } from './parse-message';
 
 export interface IncomingMessage {
@@ -25,6 +28,13 @@ export interface IncomingMessage {
   payload: Buffer;
   receivedAt: Date;
 }
+
+// A cycle takes a dozen queries, so one connection would wait for PostgreSQL most of the time.
+const CYCLE_CONCURRENCY = 3;
+
+const compiledTelemetrySchema = z.compile(telemetryMessageSchema);
+const compiledConfigurationSchema = z.compile(configurationMessageSchema);
+const compiledCycleSchema = z.compile(cycleMessageSchema);
 
 type StoreDependencies = Dependencies<'clock' | 'database' | 'jobQueue'>;
 
@@ -38,34 +48,50 @@ export function createMessageStore(
   function createCommitter<Item>(
     maxBatchSize: number,
     storeItems: (transaction: Transaction, dependencies: StoreDependencies, items: Item[]) => Promise<void>,
+    maxConcurrency?: number,
   ): (item: Item) => Promise<void> {
-    return createBatcher(maxBatchSize, (items: Item[]) =>
-      dependencies.database
-        .transaction()
-        .execute((transaction) => storeItems(transaction, dependencies, items)),
+    return createBatcher(
+      maxBatchSize,
+      (items: Item[]) =>
+        dependencies.database
+          .transaction()
+          .execute((transaction) => storeItems(transaction, dependencies, items)),
+      maxConcurrency,
     );
   }
 
-  const commitTelemetry = createCommitter(500, storeTelemetry);
+  const commitReadings = createBatcher(500, (reports: TelemetryReport[]) =>
+    updateReadings(dependencies.database, reports),
+  );
+  const commitStateChange = createCommitter(200, storeTelemetry);
   const commitConfiguration = createCommitter(100, storeConfigurations);
-  const commitCycle = createCommitter(10, storeCycleReports);
+  const commitCycle = createCommitter(10, storeCycleReports, CYCLE_CONCURRENCY);
   const commitCommandResult = createCommitter(10, storeCommandResults);
   const commitRejection = createCommitter(100, storeRejectedMessages);
+
+  /** Most reports change only the readings, and so do not wait for another machine's alarm. */
+  async function commitTelemetry(report: TelemetryReport): Promise<void> {
+    const skippedMachineIds = await commitReadings(report);
+    if (skippedMachineIds.has(report.machineId)) await commitStateChange(report);
+  }
 
   function commitMessage({ machine, topicName, payload, receivedAt }: IncomingMessage): Promise<void> {
     const machineId = machine.id;
     switch (topicName) {
       case 'telemetry': {
-        const message = parseMessage(telemetryMessageSchema, payload);
+        const message = parseMessage(compiledTelemetrySchema, payload);
         if (message.serial.trim().toUpperCase() !== machine.serial) {
           throw new InvalidMessageError('invalidMessage', `serial: expected ${machine.serial}`);
         }
-        return commitTelemetry({ machineId, message, receivedAt });
+        return commitTelemetry(createTelemetryReport(machineId, message, receivedAt));
       }
       case 'configuration':
-        return commitConfiguration({ machineId, message: parseMessage(configurationMessageSchema, payload) });
+        return commitConfiguration({
+          machineId,
+          message: parseMessage(compiledConfigurationSchema, payload),
+        });
       case 'cycles':
-        return commitCycle({ machineId, message: parseMessage(cycleMessageSchema, payload) });
+        return commitCycle({ machineId, message: parseMessage(compiledCycleSchema, payload) });
       case 'command-results':
         return commitCommandResult({ machineId, message: parseMessage(commandResultMessageSchema, payload) });
       default:

@@ -12,9 +12,12 @@ export class InvalidMessageError extends Error {
   }
 }
 
+// Unlike Buffer's toString, it removes a byte order mark.
+const textDecoder = new TextDecoder();
+
 function parseJson(payload: Buffer): unknown {
   try {
-    return JSON.parse(new TextDecoder().decode(payload));
+    return JSON.parse(textDecoder.decode(payload));
   } catch {
     throw new InvalidMessageError('invalidJson', 'payload is not valid JSON');
   }

@@ -27,11 +27,9 @@ export function addPublishHook(
     { topic, payload }: PublishPacket,
   ): Promise<void> {
     const { machine, client } = connection;
-    const topicName = topic.split('/').slice(2).join('/');
-    if (
-      topic !== getTopicPath(machine.serial, topicName) ||
-      SERVER_TOPICS.some((name) => name === topicName)
-    ) {
+    const topicPrefix = getTopicPath(machine.serial, '');
+    const topicName = topic.slice(topicPrefix.length);
+    if (!topic.startsWith(topicPrefix) || SERVER_TOPICS.some((name) => name === topicName)) {
       throw new Error(`machine ${machine.serial} may not publish on this topic`);
     }
     const message = {

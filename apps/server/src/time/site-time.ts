@@ -1,9 +1,10 @@
 import type { DayRange } from '@dishwasher/domain/haccp/cycle-schemas';
 import { addDays, getSiteDay } from '@dishwasher/domain/time/days';
 import { DateTime } from 'luxon';
+import { getZone } from './caching-zone';
 
 function getSiteDateTime(time: Date, timeZone: string): DateTime<true> {
-  const dateTime = DateTime.fromJSDate(time, { zone: timeZone });
+  const dateTime = DateTime.fromJSDate(time, { zone: getZone(timeZone) });
   if (!dateTime.isValid) throw new Error(`timeZone ${timeZone} is invalid: ${dateTime.invalidReason}`);
   return dateTime;
 }
@@ -23,7 +24,7 @@ export function getUtcOffsetMinutes(time: Date, timeZone: string): number {
 
 /** Returns the first instant of `day`. Where clocks go back across midnight, that is the earlier midnight. */
 export function getDayStart(day: string, timeZone: string): Date {
-  const midnights = DateTime.fromISO(day, { zone: timeZone }).getPossibleOffsets();
+  const midnights = DateTime.fromISO(day, { zone: getZone(timeZone) }).getPossibleOffsets();
   return new Date(Math.min(...midnights.map((midnight) => midnight.toMillis())));
 }
 

@@ -13,11 +13,15 @@ export class ConnectionIndex {
     });
   }
 
-  listKeys(): string[] {
-    return [...this.connectionsByKey.keys()];
+  isEmpty(): boolean {
+    return this.connectionsByKey.size === 0;
   }
 
-  listConnections(keys: string[] = this.listKeys()): PhoneConnection[] {
+  hasKey(key: string): boolean {
+    return this.connectionsByKey.has(key);
+  }
+
+  listConnections(keys: string[] = [...this.connectionsByKey.keys()]): PhoneConnection[] {
     return keys.flatMap((key) => [...(this.connectionsByKey.get(key) ?? [])]);
   }
 }

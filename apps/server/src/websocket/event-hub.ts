@@ -15,9 +15,12 @@ export class EventHub {
   private readonly connectionsByUserId = new ConnectionIndex();
 
   private readonly deliverMachineSignal = createBatcher(MAX_BATCH_SIZE, async (signals: Signal[]) => {
-    const sessionIds = this.connectionsBySessionId.listKeys();
-    if (sessionIds.length === 0) return;
-    for (const delivery of await resolveMachineSignals(this.dependencies, signals, sessionIds)) {
+    if (this.connectionsBySessionId.isEmpty()) return;
+    for (const delivery of await resolveMachineSignals(
+      this.dependencies,
+      signals,
+      this.connectionsBySessionId,
+    )) {
       for (const connection of this.connectionsBySessionId.listConnections(delivery.sessionIds)) {
         connection.sendEvent(delivery.event);
       }

@@ -63,7 +63,13 @@ export async function registerEventsRoute(
     done();
   });
 
-  await app.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
+  await app.register(websocket, {
+    // ws would answer pings without a limit on its send buffer, so PhoneConnection answers them.
+    options: { maxPayload: MAX_MESSAGE_BYTES, autoPong: false },
+    // ws closes the socket itself after a protocol error, which is the client's fault.
+    errorHandler: (error, _socket, request) =>
+      request.log.info({ reason: error.message }, 'WebSocket closed'),
+  });
   app.get(EVENTS_PATH, { websocket: true }, (socket) => {
     const timer = setTimeout(() => socket.terminate(), AUTHENTICATION_TIMEOUT_MS);
     socket.once('close', () => clearTimeout(timer));

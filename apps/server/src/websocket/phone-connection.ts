@@ -18,11 +18,15 @@ export class PhoneConnection {
     socket.on('pong', () => {
       this.isAwaitingPong = false;
     });
+    socket.on('ping', (payload) => {
+      if (this.isStalled()) socket.terminate();
+      else socket.pong(payload);
+    });
   }
 
   /** Terminates a phone that has stopped reading. */
   sendEvent(event: LiveEvent): void {
-    if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) this.socket.terminate();
+    if (this.isStalled()) this.socket.terminate();
     else this.socket.send(JSON.stringify(event));
   }
 
@@ -32,5 +36,9 @@ export class PhoneConnection {
     this.isAwaitingPong = true;
     this.socket.ping();
     this.sendEvent({ type: 'heartbeat', serverTime: now.toISOString() });
+  }
+
+  private isStalled(): boolean {
+    return this.socket.bufferedAmount > MAX_BUFFERED_BYTES;
   }
 }

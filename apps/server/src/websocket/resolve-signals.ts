@@ -4,6 +4,7 @@ import type { Signal } from '../database/signals';
 import type { Dependencies } from '../dependencies';
 import { listCommands } from '../features/commands/command-queries';
 import { listMachineStates } from '../features/machines/machine-states';
+import type { ConnectionIndex } from './connection-index';
 
 type ResolveDependencies = Dependencies<'clock' | 'database'>;
 
@@ -17,32 +18,37 @@ function getMachineIds(signal: Signal): string[] {
   return 'machineId' in signal ? [signal.machineId] : [];
 }
 
-/** The access check of live events. Returns, by machine id, those of `sessionIds` that may read it now. */
+/**
+ * The access check of live events. Returns, by machine id, the connected sessions that may read it now.
+ * They are filtered here, so that the query does not grow with the number of connected phones.
+ */
 async function getAuthorizedSessions(
   { database }: ResolveDependencies,
   machineIds: string[],
-  sessionIds: string[],
+  connectedSessions: ConnectionIndex,
 ): Promise<Map<string, string[]>> {
   const rows = await database
     .selectFrom('machineAccess')
     .innerJoin('sessions', 'sessions.userId', 'machineAccess.userId')
-    .select(['machineAccess.machineId', sql<string[]>`array_agg(sessions.id)`.as('sessionIds')])
+    .select(['machineAccess.machineId', 'sessions.id'])
     .where('machineAccess.machineId', '=', sql<string>`any(${machineIds})`)
-    .where('sessions.id', '=', sql<string>`any(${sessionIds})`)
-    .groupBy('machineAccess.machineId')
     .execute();
-  return new Map(rows.map((row) => [row.machineId, row.sessionIds]));
+  const sessionIdsByMachineId = new Map<string, string[]>();
+  for (const { machineId, id } of rows.filter(({ id }) => connectedSessions.hasKey(id))) {
+    sessionIdsByMachineId.set(machineId, [...(sessionIdsByMachineId.get(machineId) ?? []), id]);
+  }
+  return sessionIdsByMachineId;
 }
 
-/** Turns machine signals into events with current data, in order, for those of `sessionIds` that have access. */
+/** Turns machine signals into events with current data, in order, for the connected sessions that have access. */
 export async function resolveMachineSignals(
   dependencies: ResolveDependencies,
   signals: Signal[],
-  sessionIds: string[],
+  connectedSessions: ConnectionIndex,
 ): Promise<Delivery[]> {
   const machineIds = signals.flatMap(getMachineIds);
   if (machineIds.length === 0) return [];
-  const sessionIdsByMachineId = await getAuthorizedSessions(dependencies, machineIds, sessionIds);
+  const sessionIdsByMachineId = await getAuthorizedSessions(dependencies, machineIds, connectedSessions);
   if (sessionIdsByMachineId.size === 0) return [];
 
   const commandIds = signals.flatMap((signal) => ('commandId' in signal ? [signal.commandId] : []));

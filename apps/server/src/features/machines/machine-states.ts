@@ -8,8 +8,8 @@ import type { Dependencies } from '../../dependencies';
 const NO_READINGS: Readings = {
   lastKnownStatus: null,
   currentProgramId: null,
-  phaseEndsAt: null,
-  cycleEndsAt: null,
+  phaseEndsAtMs: null,
+  cycleEndsAtMs: null,
   tankTempC: null,
   rinseTempC: null,
   detergentPct: null,
@@ -20,12 +20,19 @@ const NO_READINGS: Readings = {
 
 export const STATE_COLUMNS = ['lastSeenAt', 'readings', 'alarms'] as const;
 
+function formatTime(timeMs: number | null): string | null {
+  return typeof timeMs === 'number' ? new Date(timeMs).toISOString() : null;
+}
+
 export function toMachineState(
   row: Pick<Selectable<MachineStatesTable>, (typeof STATE_COLUMNS)[number]>,
   now: Date,
 ): MachineState {
+  const { phaseEndsAtMs, cycleEndsAtMs, ...readings } = row.readings ?? NO_READINGS;
   const state = {
-    ...(row.readings ?? NO_READINGS),
+    ...readings,
+    phaseEndsAt: formatTime(phaseEndsAtMs),
+    cycleEndsAt: formatTime(cycleEndsAtMs),
     lastSeenAt: row.lastSeenAt?.toISOString() ?? null,
     activeAlarms: row.alarms,
   };

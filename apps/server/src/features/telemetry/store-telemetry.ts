@@ -1,96 +1,108 @@
 import { isDeepStrictEqual } from 'node:util';
-import { getReportTime } from '@dishwasher/domain/protocol/clock-rules';
-import type { TelemetryMessage } from '@dishwasher/domain/protocol/message-schemas';
 import { sql } from 'kysely';
 import type { Transaction } from '../../database/connection';
-import { createTelemetrySignals, emitSignals } from '../../database/signals';
+import { selectTelemetrySignals } from '../../database/signals';
 import type { Dependencies } from '../../dependencies';
 import { synchronizeAlarms } from '../alarms/synchronize-alarms';
 import { getHourStartMs, storeChemicalLevels } from '../machines/chemical-levels';
 import { isOwned, lockMachines } from '../machines/machine-access';
-import { getReadings, normalizeAlarms } from './telemetry-state';
+import type { TelemetryReport } from './telemetry-state';
+import { updateReadings } from './update-readings';
 
-interface TelemetryReport {
-  machineId: string;
-  message: TelemetryMessage;
-  receivedAt: Date;
+type TelemetryDependencies = Dependencies<'clock' | 'jobQueue'>;
+
+interface LockedReport {
+  report: TelemetryReport;
+  previousReportMs: number;
+  previousAlarms: TelemetryReport['alarms'];
 }
 
-interface PreviousState {
-  machineId: string;
-  reportedAtMs: number | null;
-  alarms: TelemetryMessage['alarms'];
-}
-
-/** Stores a batch with at most one report per machine. */
+/** Stores any reports, at most one per machine. For routine ones, `updateReadings` alone has the same effect. */
 export async function storeTelemetry(
   transaction: Transaction,
-  dependencies: Dependencies<'clock' | 'jobQueue'>,
+  dependencies: TelemetryDependencies,
   reports: TelemetryReport[],
 ): Promise<void> {
-  const machineIds = reports.map(({ machineId }) => machineId);
-  const previousStates = await lockStates(transaction, machineIds);
+  const lockedReports = await lockStates(transaction, reports);
+  const isOutdated = ({ report, previousReportMs }: LockedReport): boolean =>
+    report.reportedAtMs < previousReportMs;
+  const currentReports = lockedReports.filter((lockedReport) => !isOutdated(lockedReport));
 
-  const stateRows: object[] = [];
-  const alarmSnapshots = new Map<string, TelemetryMessage['alarms']>();
-  const chemicalLevels = [];
-  for (const { machineId, message, receivedAt } of reports) {
-    const previousState = previousStates.get(machineId);
-    const previousReportMs = previousState?.reportedAtMs ?? 0;
-    const reportedAtMs = getReportTime(message.ts, receivedAt.getTime());
-    const contact = { machine_id: machineId, last_seen_ms: receivedAt.getTime() };
-    if (reportedAtMs < previousReportMs) {
-      stateRows.push(contact);
-      continue;
-    }
-
-    const alarms = normalizeAlarms(message.alarms);
-    const readings = getReadings(message, reportedAtMs);
-    stateRows.push({ ...contact, reported_ms: reportedAtMs, readings, alarms, totalizer: message.totalizer });
-    if (!isDeepStrictEqual(alarms, previousState?.alarms)) alarmSnapshots.set(machineId, alarms);
-    const hourMs = getHourStartMs(reportedAtMs);
-    if (hourMs > previousReportMs) {
-      const { detergentPct, rinseAidPct } = message;
-      chemicalLevels.push({ machineId, hour: new Date(hourMs), detergentPct, rinseAidPct });
-    }
-  }
-
-  await updateStates(transaction, stateRows);
-  await storeChemicalLevels(transaction, chemicalLevels);
-  await emitSignals(transaction, createTelemetrySignals(machineIds));
-  for (const machine of await lockMachines(transaction, [...alarmSnapshots.keys()])) {
-    if (isOwned(machine))
-      await synchronizeAlarms(transaction, dependencies, machine, alarmSnapshots.get(machine.id) ?? []);
-  }
+  for (const { report } of lockedReports.filter(isOutdated)) await updateLastSeen(transaction, report);
+  await replaceStates(
+    transaction,
+    currentReports.map(({ report }) => report),
+  );
+  await storeFirstLevelsOfHour(transaction, currentReports);
+  await storeChangedAlarms(transaction, dependencies, currentReports);
 }
 
-async function lockStates(
+async function lockStates(transaction: Transaction, reports: TelemetryReport[]): Promise<LockedReport[]> {
+  const states = await transaction
+    .selectFrom('machineStates')
+    .select(['machineId', 'reportedAt', 'alarms'])
+    .where('machineId', '=', sql<string>`any(${reports.map(({ machineId }) => machineId)})`)
+    .orderBy('machineId')
+    .forNoKeyUpdate()
+    .execute();
+  const statesByMachineId = new Map(states.map((state) => [state.machineId, state]));
+  return reports.map((report) => {
+    const state = statesByMachineId.get(report.machineId);
+    return {
+      report,
+      previousReportMs: state?.reportedAt?.getTime() ?? 0,
+      previousAlarms: state?.alarms ?? [],
+    };
+  });
+}
+
+async function updateLastSeen(
   transaction: Transaction,
-  machineIds: string[],
-): Promise<Map<string, PreviousState>> {
-  const { rows } = await sql<PreviousState>`
-    select machine_id, (extract(epoch from reported_at) * 1000)::bigint as reported_at_ms, alarms
-    from machine_states where machine_id = any(${machineIds}) order by machine_id for no key update
+  { machineId, receivedAtMs }: TelemetryReport,
+): Promise<void> {
+  await sql`
+    with updated as (
+      update machine_states set last_seen_at = greatest(${new Date(receivedAtMs)}, last_seen_at)
+      where machine_id = ${machineId} returning machine_id
+    )
+    ${selectTelemetrySignals(sql`updated`)}
   `.execute(transaction);
-  return new Map(rows.map((row) => [row.machineId, row]));
 }
 
-/** An absent field keeps its stored value. The rows exist; the upsert form guarantees one index lookup each. */
-async function updateStates(transaction: Transaction, stateRows: object[]): Promise<void> {
+/** With their alarms and times stored, the reports are routine for `updateReadings`. */
+async function replaceStates(transaction: Transaction, reports: TelemetryReport[]): Promise<void> {
+  const rows = reports.map(({ machineId, reportedAtMs, alarms }) => ({ machineId, reportedAtMs, alarms }));
   await sql`
-    insert into machine_states as stored (machine_id, last_seen_at, reported_at, readings, alarms, totalizer)
-    select machine_id, to_timestamp(last_seen_ms / 1000), to_timestamp(reported_ms / 1000), readings,
-      coalesce(alarms, '[]'), totalizer
-    from jsonb_to_recordset(${JSON.stringify(stateRows)}) as report (
-      machine_id uuid, last_seen_ms numeric, reported_ms numeric, readings jsonb, alarms jsonb, totalizer jsonb
-    )
-    on conflict (machine_id) do update set
-      last_seen_at = greatest(excluded.last_seen_at, stored.last_seen_at),
-      reported_at = coalesce(excluded.reported_at, stored.reported_at),
-      readings = coalesce(excluded.readings, stored.readings),
-      alarms = case when excluded.reported_at is null then stored.alarms else excluded.alarms end,
-      totalizer = coalesce(excluded.totalizer, stored.totalizer),
-      totalizer_updated_at =
-        case when excluded.totalizer is null then stored.totalizer_updated_at else excluded.reported_at end
+    update machine_states set reported_at = to_timestamp(report."reportedAtMs" / 1000), alarms = report.alarms
+    from jsonb_to_recordset(${JSON.stringify(rows)}) as report ("machineId" uuid, "reportedAtMs" float8, alarms jsonb)
+    where machine_id = report."machineId" and machine_id = any(${rows.map(({ machineId }) => machineId)})
   `.execute(transaction);
+  await updateReadings(transaction, reports);
+}
+
+async function storeFirstLevelsOfHour(transaction: Transaction, reports: LockedReport[]): Promise<void> {
+  const levels = reports.flatMap(({ report: { machineId, reportedAtMs, readings }, previousReportMs }) => {
+    const hourMs = getHourStartMs(reportedAtMs);
+    const { detergentPct, rinseAidPct } = readings;
+    return hourMs > previousReportMs
+      ? [{ machineId, hour: new Date(hourMs), detergentPct, rinseAidPct }]
+      : [];
+  });
+  await storeChemicalLevels(transaction, levels);
+}
+
+async function storeChangedAlarms(
+  transaction: Transaction,
+  dependencies: TelemetryDependencies,
+  reports: LockedReport[],
+): Promise<void> {
+  const alarmsByMachineId = new Map(
+    reports
+      .filter(({ report, previousAlarms }) => !isDeepStrictEqual(report.alarms, previousAlarms))
+      .map(({ report }) => [report.machineId, report.alarms]),
+  );
+  for (const machine of await lockMachines(transaction, [...alarmsByMachineId.keys()])) {
+    if (isOwned(machine))
+      await synchronizeAlarms(transaction, dependencies, machine, alarmsByMachineId.get(machine.id) ?? []);
+  }
 }

@@ -1,24 +1,48 @@
 import { compareSeverities } from '@dishwasher/domain/alarms/alarm-rules';
 import { isCycleRunning } from '@dishwasher/domain/machines/machine-rules';
 import type { MachineState } from '@dishwasher/domain/machines/machine-schemas';
-import { getEndTime } from '@dishwasher/domain/protocol/clock-rules';
-import type { TelemetryMessage } from '@dishwasher/domain/protocol/message-schemas';
+import { getEndTime, getReportTime } from '@dishwasher/domain/protocol/clock-rules';
+import type { TelemetryMessage, TotalizerReading } from '@dishwasher/domain/protocol/message-schemas';
 import type { Readings } from '../../database/machine-tables';
 
 type AlarmSnapshot = MachineState['activeAlarms'];
 
+/** A telemetry message in the form that is stored. */
+export interface TelemetryReport {
+  machineId: string;
+  receivedAtMs: number;
+  reportedAtMs: number;
+  readings: Readings;
+  alarms: AlarmSnapshot;
+  /** Null keeps the stored totalizer. */
+  totalizer: TotalizerReading | null;
+}
+
+export function createTelemetryReport(
+  machineId: string,
+  message: TelemetryMessage,
+  receivedAt: Date,
+): TelemetryReport {
+  const receivedAtMs = receivedAt.getTime();
+  const reportedAtMs = getReportTime(message.ts, receivedAtMs);
+  return {
+    machineId,
+    receivedAtMs,
+    reportedAtMs,
+    readings: getReadings(message, reportedAtMs),
+    alarms: normalizeAlarms(message.alarms),
+    totalizer: message.totalizer ?? null,
+  };
+}
+
 export function getReadings(message: TelemetryMessage, reportedAtMs: number): Readings {
   // A program can also heat before it washes. In any other status, leftover program fields are cleared.
   const hasProgram = isCycleRunning(message.status) || message.status === 'heating';
-  const formatEndTime = (endsAtMs: number | null | undefined): string | null => {
-    const endTimeMs = hasProgram ? getEndTime(endsAtMs, message.ts, reportedAtMs) : null;
-    return endTimeMs === null ? null : new Date(endTimeMs).toISOString();
-  };
   return {
     lastKnownStatus: message.status,
     currentProgramId: hasProgram ? (message.programId ?? null) : null,
-    phaseEndsAt: formatEndTime(message.phaseEndsAt),
-    cycleEndsAt: formatEndTime(message.cycleEndsAt),
+    phaseEndsAtMs: hasProgram ? getEndTime(message.phaseEndsAt, message.ts, reportedAtMs) : null,
+    cycleEndsAtMs: hasProgram ? getEndTime(message.cycleEndsAt, message.ts, reportedAtMs) : null,
     tankTempC: message.tankTempC,
     rinseTempC: message.rinseTempC,
     detergentPct: message.detergentPct,
@@ -29,7 +53,7 @@ export function getReadings(message: TelemetryMessage, reportedAtMs: number): Re
 }
 
 /** Sorts by code. A repeated code keeps its highest severity. */
-export function normalizeAlarms(alarms: AlarmSnapshot): AlarmSnapshot {
+function normalizeAlarms(alarms: AlarmSnapshot): AlarmSnapshot {
   return alarms
     .toSorted(
       (first, second) =>
