@@ -236,7 +236,7 @@ describe('documents', () => {
     const { phone } = await openDocuments('Wiring diagram');
     phone.setDownloadMode('failing');
     await pressButton(/^Download Wiring diagram/);
-    await screen.findByText('Download failed · try again');
+    await screen.findByText('Download failed');
     phone.setDownloadMode('normal');
 
     await pressButton(/^Download Wiring diagram/);

@@ -4,17 +4,25 @@ import { ListRow, type ListRowProps } from './list-row';
 import { useColors } from './theme';
 
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
+  /** Defaults to `title`. `Switch` does not translate `aria-label` as `View` does. */
+  accessibilityLabel?: string;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
+export function SwitchRow({
+  accessibilityLabel,
+  value,
+  onChange,
+  ...rowProps
+}: SwitchRowProps): ReactElement {
   const colors = useColors();
   return (
     <ListRow
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessible
+          accessibilityLabel={accessibilityLabel ?? rowProps.title}
           value={value}
           onValueChange={onChange}
           hitSlop={12}

@@ -95,7 +95,7 @@ function describeDocument(
   if (transfer?.status === 'downloading') {
     return { text: joinParts('Downloading', formatFileSize(sizeBytes, transfer.receivedByteCount)) };
   }
-  if (transfer?.status === 'failed') return { text: 'Download failed · try again', color: 'critical' };
+  if (transfer?.status === 'failed') return { text: 'Download failed', color: 'critical' };
   // The title of a software note already names its version.
   const edition = kind === 'firmware' ? dayjs(publishedAt).format('D MMM YYYY') : `Version ${version}`;
   if (downloadedVersion === undefined) return { text: joinParts(edition, formatFileSize(sizeBytes)) };

@@ -90,6 +90,7 @@ export function NotificationSettingsScreen(): ReactElement {
           {options.map(({ template, icon, title, subtitle }) => (
             <SwitchRow
               key={template}
+              accessibilityLabel={`${title}. ${subtitle}`}
               icon={isCompact ? undefined : icon}
               title={title}
               subtitle={subtitle}
