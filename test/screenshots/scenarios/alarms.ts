@@ -20,7 +20,7 @@ export async function captureActiveAlarms({ backend, page, launchApp, captureSta
   await captureState('acknowledged');
   await backend.control.updateMachine(machine.serial, { alarms: [] });
   await waitForText(page, 'No active alarms');
-  await page.getByText('No active alarms').scrollIntoViewIfNeeded();
+  await page.getByText('No active alarms').evaluate((element) => element.scrollIntoView({ block: 'end' }));
   await captureState('none-active');
   await page
     .getByRole('button', { name: /Boiler is not heating/ })

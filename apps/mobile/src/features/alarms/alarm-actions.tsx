@@ -1,23 +1,21 @@
 import { alarmEndpoints } from '@dishwasher/domain/alarms/alarm-endpoints';
 import type { Alarm } from '@dishwasher/domain/alarms/alarm-schemas';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { getErrorText } from '../../api/error-texts';
 import { useApiMutation } from '../../api/use-api-mutation';
+import { useShowError } from '../../shared/use-show-error';
 import { WriteButton } from '../../shared/write-button';
 import { Row } from '../../ui/flex';
-import { useShowToast } from '../../ui/toast';
 import { useOpenMaintenanceForm } from '../maintenance/use-open-maintenance-form';
 
 /** The technician's buttons on an active alarm. */
 export function AlarmActions({ alarm }: { alarm: Alarm }): ReactElement {
-  const showToast = useShowToast();
+  const showError = useShowError();
   const openMaintenanceForm = useOpenMaintenanceForm();
   const acknowledgement = useApiMutation(alarmEndpoints.acknowledgeAlarm, {
     invalidates: ['alarms'],
     onSuccess: () => AccessibilityInfo.announceForAccessibility('Alarm acknowledged'),
-    onError: (error) => showToast({ icon: CircleAlert, message: getErrorText(error) }),
+    onError: showError,
   });
   return (
     <Row gap="sm" isWrapping>

@@ -2,13 +2,12 @@ import type { Page } from '@dishwasher/domain/api/pagination';
 import { teamEndpoints } from '@dishwasher/domain/team/team-endpoints';
 import type { ReceivedInvitation } from '@dishwasher/domain/team/team-schemas';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { callEndpoint } from '../../api/api-client';
-import { getErrorText } from '../../api/error-texts';
 import { invalidateResources } from '../../api/query-keys';
 import { useRuntime } from '../../api/runtime-context';
 import { useApiQuery } from '../../api/use-api-query';
 import { useUser } from '../../api/user-context';
+import { useShowError } from '../../shared/use-show-error';
 import { useShowToast } from '../../ui/toast';
 
 const ANSWERS = {
@@ -26,15 +25,17 @@ export function useReceivedInvitationsQuery(): UseQueryResult<Page<ReceivedInvit
 export function useInvitationAnswer(answer: keyof typeof ANSWERS): UseMutationResult<void, Error, string[]> {
   const runtime = useRuntime();
   const showToast = useShowToast();
+  const showError = useShowError();
   const { endpoint, resultText } = ANSWERS[answer];
   return useMutation({
     mutationFn: async (invitationIds) => {
       for (const invitationId of invitationIds)
         await callEndpoint(runtime, endpoint, { params: { invitationId } });
     },
+    onSuccess: () => showToast({ message: resultText }),
+    onError: showError,
     onSettled: (_response, error) => {
       runtime.device.haptics.playFeedback(error ? 'error' : 'success');
-      showToast(error ? { icon: CircleAlert, message: getErrorText(error) } : { message: resultText });
       void invalidateResources(runtime.queryClient, ['invitations', 'machines'], null);
     },
   });

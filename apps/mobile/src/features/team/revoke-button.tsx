@@ -1,16 +1,16 @@
 import { teamEndpoints } from '@dishwasher/domain/team/team-endpoints';
 import type { Invitation } from '@dishwasher/domain/team/team-schemas';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
-import { getErrorText } from '../../api/error-texts';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { useDevice } from '../../device/device-context';
+import { useShowError } from '../../shared/use-show-error';
 import { WriteButton } from '../../shared/write-button';
 import { useShowToast } from '../../ui/toast';
 
 export function RevokeButton({ invitation }: { invitation: Invitation }): ReactElement {
   const { system } = useDevice();
   const showToast = useShowToast();
+  const showError = useShowError();
   const { id: invitationId, machineId, email, technician } = invitation;
   const name = technician?.name ?? email;
   const subject = technician ? 'access' : 'the invitation';
@@ -18,7 +18,7 @@ export function RevokeButton({ invitation }: { invitation: Invitation }): ReactE
     invalidates: ['team'],
     onSuccess: () =>
       showToast({ message: technician ? `${name} no longer has access.` : 'Invitation revoked.' }),
-    onError: (error) => showToast({ icon: CircleAlert, message: getErrorText(error) }),
+    onError: showError,
   });
 
   async function confirmRevocation(): Promise<void> {
