@@ -1,4 +1,5 @@
 import { accountEndpoints } from '@dishwasher/domain/accounts/account-endpoints';
+import { haccpEndpoints } from '@dishwasher/domain/haccp/haccp-endpoints';
 import { clickButton, fillFields, waitForText } from '../page-actions';
 import type { ScenarioContext } from '../scenario';
 
@@ -7,7 +8,7 @@ export async function captureFailure({ backend, page, phone, launchApp, captureS
   await backend.control.publishCycles(machine.serial, [{ programId: 'quick', minRinseTempC: 80 }]);
   await launchApp({ account: manager, path: `/machines/${machine.id}/haccp` });
   await phone.holdRequests('/cycles/');
-  await clickButton(page, /Quick, Fail/);
+  await clickButton(page, / Fail /);
   await captureState('loading');
   await phone.resetRequests();
   await waitForText(page, /too cold/);
@@ -63,10 +64,10 @@ export async function captureOtherResults({
   ]);
   await launchApp({ account: manager, path: `/machines/${machine.id}/haccp` });
   for (const [stateName, rowName, expectedText] of [
-    ['pass-fahrenheit', /, Pass,/, 'both hot enough'],
-    ['incomplete', /, Incomplete/, 'Stopped before the end'],
-    ['not-judged', /, Not judged/, 'The limits don’t apply'],
-    ['two-failures-time-uncertain', /, Fail,/, 'clock was wrong'],
+    ['pass-fahrenheit', / Pass$/, 'both hot enough'],
+    ['incomplete', / Incomplete$/, 'Stopped before the end'],
+    ['not-judged', / Not judged$/, 'The limits don’t apply'],
+    ['two-failures-time-uncertain', / Fail /, 'clock was wrong'],
   ] as const) {
     await clickButton(page, rowName);
     await waitForText(page, expectedText);
@@ -74,9 +75,39 @@ export async function captureOtherResults({
     await clickButton(page, 'Back');
   }
   await phone.setNetworkMode('airplane');
-  await clickButton(page, /, Fail,/);
+  await clickButton(page, / Fail /);
   await waitForText(page, 'clock was wrong');
   await captureState('offline');
+}
+
+export async function captureSparseSamples({
+  backend,
+  page,
+  phone,
+  launchApp,
+  captureState,
+}: ScenarioContext) {
+  const { manager, machine } = await backend.createManagerWithMachine();
+  await backend.control.publishCycles(machine.serial, [{ minWashTempC: null }]);
+  const { items } = await manager.callApi(haccpEndpoints.listCycles, {
+    params: { machineId: machine.id },
+    query: {},
+  });
+  const cycle = await manager.callApi(haccpEndpoints.getCycle, {
+    params: { machineId: machine.id, cycleId: items[0]!.id },
+  });
+  await launchApp({ account: manager, path: `/machines/${machine.id}/haccp` });
+  for (const [stateName, tempSamples, expectedText] of [
+    ['one-curve', cycle.tempSamples.map((sample) => ({ ...sample, wash: null })), 'Each dashed limit'],
+    ['no-curve', [], 'No temperature curve'],
+  ] as const) {
+    await phone.resetRequests();
+    await phone.stubResponses('/cycles/', 200, { ...cycle, tempSamples });
+    await clickButton(page, / Fail /);
+    await waitForText(page, expectedText);
+    await captureState(stateName);
+    await clickButton(page, 'Back');
+  }
 }
 
 export async function captureUnknownCycle({ backend, page, launchApp, captureState }: ScenarioContext) {

@@ -1,4 +1,5 @@
 import { accountEndpoints } from '@dishwasher/domain/accounts/account-endpoints';
+import { waitForValue } from '../../fixtures/wait-for-value';
 import { clickButton, waitForText } from '../page-actions';
 import type { ScenarioContext } from '../scenario';
 
@@ -69,6 +70,22 @@ export async function captureIrregularRecords({ backend, page, launchApp, captur
   await waitForText(page, 'Not judged');
   await page.getByText('Not judged').scrollIntoViewIfNeeded();
   await captureState('irregular-records');
+}
+
+export async function captureLaterPages({ backend, page, launchApp, captureState }: ScenarioContext) {
+  const { manager, machine } = await backend.createManagerWithMachine();
+  await backend.control.seedHistory(machine.serial, { dayCount: 7, cyclesPerDay: 80 });
+  await launchApp({ account: manager, path: `/machines/${machine.id}/haccp` });
+  await page
+    .getByRole('button', { name: / Pass$/ })
+    .first()
+    .hover();
+  const earlierDayHeader = page.getByRole('heading', { name: /^\w{3} \d+ \w{3}$|^\d+ \w{3} \d{4}$/ }).first();
+  await waitForValue('the header of a day before yesterday', async () => {
+    await page.mouse.wheel(0, 700);
+    return (await earlierDayHeader.isVisible()) || undefined;
+  });
+  await captureState('later-page');
 }
 
 export async function captureNoData({ backend, page, phone, launchApp, captureState }: ScenarioContext) {

@@ -31,6 +31,11 @@ export async function captureTechnician({ backend, page, phone, launchApp, captu
   await captureState('editor-presets');
   await page.getByRole('radio', { name: /single temperature/ }).click();
   await fillFields(page, { Reason: 'The county inspector asked for the single-temperature limits.' });
+  await phone.setNetworkMode('airplane');
+  await clickButton(page, 'Save limits');
+  await waitForText(page, /Connect and try again/);
+  await captureState('editor-offline');
+  await phone.setNetworkMode('online');
   await phone.stubResponses('^PUT', 500, { code: 'internalError', message: 'stubbed' });
   await clickButton(page, 'Save limits');
   await waitForText(page, /Something went wrong/);

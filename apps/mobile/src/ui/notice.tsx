@@ -30,6 +30,8 @@ interface NoticeProps {
   action?: { label: string; onPress: () => void };
   /** Announces the notice to a screen reader, for the result of an action. */
   isAlert?: boolean;
+  /** Enlarges the title, for the main statement of a screen. */
+  isProminent?: boolean;
 }
 
 export function Notice({
@@ -39,6 +41,7 @@ export function Notice({
   message,
   action,
   isAlert = false,
+  isProminent = false,
 }: NoticeProps): ReactElement {
   const colors = useColors();
   const { foreground, background } = TONE_COLORS[tone];
@@ -49,7 +52,7 @@ export function Notice({
       <Column flex={1} align="flex-start">
         <Column accessible role={isAlert ? 'alert' : undefined} style={styles.texts}>
           {title !== undefined && (
-            <Text variant="secondary" weight="semibold" color={foreground}>
+            <Text variant={isProminent ? 'headline' : 'secondary'} weight="semibold" color={foreground}>
               {title}
             </Text>
           )}

@@ -3,5 +3,5 @@ import { joinParts } from '../../format/numbers';
 
 /** Returns `Tom Becker · 8 Jan 2027, 21:14`. `authorName` is null after the author's account was deleted. */
 export function formatAuthorAndTime(authorName: string | null, siteTime: string): string {
-  return joinParts(authorName ?? 'Deleted account', getWallClock(siteTime).format('D MMM YYYY, HH:mm'));
+  return joinParts(authorName ?? 'A former technician', getWallClock(siteTime).format('D MMM YYYY, HH:mm'));
 }

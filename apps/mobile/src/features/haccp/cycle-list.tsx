@@ -1,4 +1,5 @@
 import type { Cycle, CycleCounts } from '@dishwasher/domain/haccp/cycle-schemas';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -42,8 +43,9 @@ export function CycleList({
 }: CycleListProps): ReactElement {
   const items = buildCycleListItems(query.data ?? [], !isFailedOnly);
 
-  function renderItem({ item, index }: { item: CycleListItem; index: number }): ReactElement {
-    if (item.type === 'day') return <DayHeader title={formatDay(item.day, today)} />;
+  function renderItem({ item, index, target }: ListRenderItemInfo<CycleListItem>): ReactElement {
+    if (item.type === 'day')
+      return <DayHeader title={formatDay(item.day, today)} isSticky={target === 'StickyHeader'} />;
     const isLast = index === items.length - 1 || items[index + 1]?.type === 'day';
     return (
       <ListGroupItem isFirst={items[index - 1]?.type === 'day'} isLast={isLast}>
@@ -79,8 +81,10 @@ export function CycleList({
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={renderItem}
+      stickyHeaderIndices={items.flatMap(({ type }, index) => (type === 'day' ? index : []))}
       onRefresh={onRefresh}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={items.length === 0 && { marginBottom: SPACING.lg }}
       ListEmptyComponent={<EmptyList query={query} isFiltered={isFailedOnly && counts.cycleCount > 0} />}
     />
   );
@@ -94,7 +98,7 @@ function GapRow({ missingCount }: { missingCount: number }): ReactElement {
       tone="warning"
       title={`${formatCount(missingCount, 'cycle')} missing`}
       titleColor="warning"
-      subtitle="Counted by the machine, but no record arrived"
+      subtitle="Run, but never reported"
     />
   );
 }
@@ -113,7 +117,7 @@ function EmptyList({
   }
   if (query.isPending) {
     return (
-      <View accessible role="progressbar" aria-label="Loading" style={{ marginTop: SPACING.lg }}>
+      <View accessible role="progressbar" aria-label="Loading">
         <SkeletonRows rowCount={5} />
       </View>
     );

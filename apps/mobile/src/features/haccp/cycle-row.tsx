@@ -13,7 +13,7 @@ import { Chip, type ChipProps } from '../../ui/chip';
 import { Column, Row } from '../../ui/flex';
 import { SectionHeader } from '../../ui/section-header';
 import { Text } from '../../ui/text';
-import { useIsCompact } from '../../ui/theme';
+import { useColors, useIsCompact } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import {
@@ -24,8 +24,8 @@ import {
   type PhaseReading,
 } from './cycle-phases';
 
-const READING_COLUMN_WIDTH = 62;
-const RESULT_COLUMN_WIDTH = 76;
+const READING_COLUMN_WIDTH = 63;
+const RESULT_COLUMN_WIDTH = 80;
 
 const RESULT_CHIPS: Record<CycleResult, Omit<ChipProps, 'label'>> = {
   pass: { icon: Check, tone: 'success' },
@@ -45,7 +45,8 @@ function formatReading({ minimum, minimumText }: PhaseReading): string {
   return minimum === null ? minimumText : `${minimumText}°`;
 }
 
-export function DayHeader({ title }: { title: string }): ReactElement {
+export function DayHeader({ title, isSticky }: { title: string; isSticky: boolean }): ReactElement {
+  const colors = useColors();
   const widths = useColumnWidths();
   const columnTitles = widths && (
     <Row aria-hidden style={{ marginRight: widths.result + SPACING.md }}>
@@ -56,7 +57,13 @@ export function DayHeader({ title }: { title: string }): ReactElement {
       ))}
     </Row>
   );
-  return <SectionHeader title={title} trailing={columnTitles} isListItem />;
+  // A sticky header is a copy of a list item, drawn outside the margins of the list.
+  const stickyStyle = { paddingHorizontal: SPACING.lg, backgroundColor: colors.background };
+  return (
+    <Column aria-hidden={isSticky} style={isSticky && stickyStyle}>
+      <SectionHeader title={title} trailing={columnTitles} isListItem />
+    </Column>
+  );
 }
 
 export function CycleRow({ cycle }: { cycle: Cycle }): ReactElement {
@@ -64,20 +71,12 @@ export function CycleRow({ cycle }: { cycle: Cycle }): ReactElement {
   const widths = useColumnWidths();
   const { unit, symbol } = useTemperatureFormat();
   const time = getWallClock(cycle.startedAt).format('HH:mm');
-  const resultLabel = CYCLE_RESULT_LABELS[cycle.result];
   const isJudged = cycle.result === 'pass' || cycle.result === 'fail';
   const readings = isJudged ? PHASES.map((phase) => getPhaseReading(cycle, phase, unit)) : [];
-  const notes = listNotes(cycle);
-  const label = [
-    time,
-    cycle.programName,
-    resultLabel,
-    ...readings.map((reading) => describeMinimum(reading, symbol)),
-  ];
 
   return (
     <Touchable
-      aria-label={[...label, ...notes.map(({ text }) => text)].join(', ')}
+      accessibilityHint={readings.map((reading) => describeMinimum(reading, symbol)).join(', ')}
       onPress={() => router.push(`/machines/${cycle.machineId}/cycles/${cycle.id}`)}
       style={styles.row}
     >
@@ -104,11 +103,11 @@ export function CycleRow({ cycle }: { cycle: Cycle }): ReactElement {
             </Text>
           ))}
         <Column align="flex-end" style={{ minWidth: widths?.result }}>
-          <Chip label={resultLabel} {...RESULT_CHIPS[cycle.result]} />
+          <Chip label={CYCLE_RESULT_LABELS[cycle.result]} {...RESULT_CHIPS[cycle.result]} />
         </Column>
       </Row>
       {!widths && isJudged && <StackedReadings readings={readings} />}
-      {notes.map(({ text, color }) => (
+      {listNotes(cycle).map(({ text, color }) => (
         <Text key={text} variant="caption" color={color}>
           {text}
         </Text>

@@ -93,12 +93,9 @@ export function HaccpScreen(): ReactElement {
       </QueryView>
       <Sheet isOpen={sheet.isOpen} onClose={closeSheet}>
         {sheet.kind === 'export' && machine ? (
-          <SheetContent
-            key={sheet.openCount}
-            title="Export records"
-            subtitle={joinParts(machine.nickname, rangeText)}
-          >
-            <ExportOptions machine={machine} range={range} />
+          <SheetContent title="Export records" subtitle={joinParts(machine.nickname, rangeText)}>
+            {/* Remounting on dismissal cancels a running export. */}
+            <ExportOptions key={String(sheet.isOpen)} machine={machine} range={range} />
           </SheetContent>
         ) : (
           <PeriodPicker key={sheet.openCount} period={period} today={today} onSelect={selectPeriod} />

@@ -8,13 +8,13 @@ import { PHASE_APPEARANCE } from './cycle-phases';
 import type { TemperaturePlot } from './temperature-plot';
 
 export const PLOT_TOP = 18;
-export const PLOT_HEIGHT = 176;
+export const PLOT_HEIGHT = 168;
 const TIME_AXIS_HEIGHT = 24;
 export const CHART_HEIGHT = PLOT_TOP + PLOT_HEIGHT + TIME_AXIS_HEIGHT;
 
 const VALUE_AXIS_WIDTH = 44;
 const LABEL_HEIGHT = 14;
-const PHASE_LABEL_Y = 12;
+const PHASE_LABEL_Y = 7;
 const PHASE_LABEL_WIDTH = 44;
 const CALLOUT = { width: 68, height: 24, offset: 10 };
 
@@ -76,18 +76,15 @@ function RinseBand({ startX, endX }: { startX: number; endX: number }): ReactEle
     <>
       <Rect
         x={startX}
+        y={PLOT_TOP}
         width={width}
-        height={PLOT_TOP + PLOT_HEIGHT}
+        height={PLOT_HEIGHT}
         rx={6}
         fill={colors.chartRinse}
         opacity={0.13}
       />
       {startX > PHASE_LABEL_WIDTH && <ChartLabel x={0} y={PHASE_LABEL_Y} anchor="start" text="Wash" />}
-      {width >= PHASE_LABEL_WIDTH ? (
-        <ChartLabel x={startX + width / 2} y={PHASE_LABEL_Y} text="Rinse" />
-      ) : (
-        <ChartLabel x={startX + 4} y={PHASE_LABEL_Y} anchor="start" text="Rinse" />
-      )}
+      <ChartLabel x={startX + width / 2} y={PHASE_LABEL_Y} text="Rinse" />
     </>
   );
 }

@@ -34,7 +34,7 @@ export function PresetField({ modelDefaults, texts, onChange }: PresetFieldProps
     <>
       <SelectField label="Preset" value={selectedPreset?.name ?? 'Custom'} onPress={() => setIsOpen(true)} />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <SheetContent title="Presets" subtitle="Starting points. Check the rules that apply at this site.">
+        <SheetContent title="Presets" subtitle="Check the rules that apply at this site.">
           <ListGroup>
             {presets.map((preset) => (
               <ChoiceRow

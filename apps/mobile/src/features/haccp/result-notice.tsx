@@ -13,6 +13,7 @@ export function ResultNotice({ cycle }: { cycle: Cycle }): ReactElement {
     case 'pass':
       return (
         <Notice
+          isProminent
           tone="success"
           icon={ShieldCheck}
           title="Passed"
@@ -22,19 +23,21 @@ export function ResultNotice({ cycle }: { cycle: Cycle }): ReactElement {
     case 'fail':
       return (
         <Notice
+          isProminent
           tone="critical"
           icon={ShieldX}
           title={PHASES.flatMap((phase) => getPhaseReading(cycle, phase, unit).failureText ?? []).join('\n')}
           message={
             cycle.correctiveActions.length === 0
               ? 'Wash this rack again before it is used.'
-              : 'This cycle failed. What was done is on record.'
+              : 'What was done is on record.'
           }
         />
       );
     case 'incomplete':
       return (
         <Notice
+          isProminent
           tone="warning"
           icon={CircleStop}
           title="Stopped before the end"
@@ -42,6 +45,13 @@ export function ResultNotice({ cycle }: { cycle: Cycle }): ReactElement {
         />
       );
     case 'exempt':
-      return <Notice tone="neutral" title="Not judged" message="The limits don’t apply to this program." />;
+      return (
+        <Notice
+          isProminent
+          tone="neutral"
+          title="Not judged"
+          message="The limits don’t apply to this program."
+        />
+      );
   }
 }

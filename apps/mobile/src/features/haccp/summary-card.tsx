@@ -22,17 +22,15 @@ import { Touchable } from '../../ui/touchable';
 export function SummaryCard({ machineId, counts }: { machineId: string; counts: CycleCounts }): ReactElement {
   const { cycleCount, passedCount, failedCount, incompleteCount, uncorrectedCount, missingCount } = counts;
   const passRatePct = getPassRatePct(counts);
-  const warningText = joinParts(
+  const warnings = [
     uncorrectedCount > 0 && `${formatCount(uncorrectedCount, 'failure needs', 'failures need')} action`,
     missingCount > 0 && `${formatCount(missingCount, 'record')} missing`,
-  );
+  ].filter((warning) => warning !== false);
   return (
     <ListGroup>
       {cycleCount > 0 && (
         <Row accessible gap="md" style={styles.counts}>
-          {warningText !== '' && <IconTile icon={ShieldAlert} tone="warning" />}
-          {warningText === '' && passRatePct === null && <IconTile icon={Shield} tone="neutral" />}
-          {warningText === '' && passRatePct !== null && <IconTile icon={ShieldCheck} tone="success" />}
+          <SummaryIcon hasWarnings={warnings.length > 0} hasJudgedCycles={passRatePct !== null} />
           <Column flex={1}>
             <Metric
               value={formatNumber(passedCount)}
@@ -44,16 +42,31 @@ export function SummaryCard({ machineId, counts }: { machineId: string; counts: 
                 incompleteCount > 0 && `${formatNumber(incompleteCount)} incomplete`,
               )}
             </Text>
-            {warningText !== '' && (
-              <Text variant="secondary" weight="medium" color="warning">
-                {warningText}
+            {warnings.map((warning) => (
+              <Text key={warning} variant="secondary" weight="medium" color="warning">
+                {warning}
               </Text>
-            )}
+            ))}
           </Column>
         </Row>
       )}
       <ThresholdsLink machineId={machineId} />
     </ListGroup>
+  );
+}
+
+function SummaryIcon({
+  hasWarnings,
+  hasJudgedCycles,
+}: {
+  hasWarnings: boolean;
+  hasJudgedCycles: boolean;
+}): ReactElement {
+  if (hasWarnings) return <IconTile icon={ShieldAlert} tone="warning" />;
+  return hasJudgedCycles ? (
+    <IconTile icon={ShieldCheck} tone="success" />
+  ) : (
+    <IconTile icon={Shield} tone="neutral" />
   );
 }
 

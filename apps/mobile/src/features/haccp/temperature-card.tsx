@@ -54,6 +54,9 @@ export function TemperatureCard({ cycle }: { cycle: CycleDetail }): ReactElement
         </Row>
       </Row>
       <TemperatureChart plot={plot} samples={cycle.tempSamples} onCursorChange={setCursorIndex} />
+      <Text variant="caption" color="textMuted">
+        Each dashed limit applies only during its own phase.
+      </Text>
     </Card>
   );
 }

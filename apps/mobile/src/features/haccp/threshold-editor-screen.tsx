@@ -28,7 +28,7 @@ export function ThresholdEditorScreen(): ReactElement {
   if (useUser().role !== 'service') return <Redirect href={`/machines/${machineId}/thresholds`} />;
   return (
     <MachineScreen title="Change limits">
-      <QueryView query={query}>
+      <QueryView query={query} isBannerHidden>
         {(settings) => <ThresholdForm machineId={machineId} settings={settings} />}
       </QueryView>
     </MachineScreen>

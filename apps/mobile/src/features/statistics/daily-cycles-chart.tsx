@@ -19,6 +19,7 @@ const MIN_BAR_HEIGHT = 2;
 /** Keeps the count above the first and the last bar inside the plot. */
 const COUNT_LABEL_INSET = 12;
 const DAYS_PER_WEEK = 7;
+const TODAY_LABEL_WIDTH = 38;
 
 type DailyCycles = Statistics['dailyCycles'];
 
@@ -108,7 +109,7 @@ export function DailyCyclesChart({
             weight="bold"
             text={formatNumber(selectedCount)}
           />
-          {listDayLabels(dailyCycles, today).map(({ index, text }) => (
+          {listDayLabels(dailyCycles, today, slotWidth).map(({ index, text }) => (
             <ChartLabel key={index} x={getCenterX(index)} y={CHART_HEIGHT - 7} text={text} />
           ))}
         </Svg>
@@ -118,11 +119,19 @@ export function DailyCyclesChart({
 }
 
 /** Labels every day of one week, and four days of a longer period. */
-function listDayLabels(dailyCycles: DailyCycles, today: string): { index: number; text: string }[] {
+function listDayLabels(
+  dailyCycles: DailyCycles,
+  today: string,
+  slotWidth: number,
+): { index: number; text: string }[] {
   const isWeek = dailyCycles.length <= DAYS_PER_WEEK;
   const stride = isWeek ? 1 : Math.ceil(dailyCycles.length / 4);
+  const hasRoomForToday = stride * slotWidth >= TODAY_LABEL_WIDTH;
   return dailyCycles.flatMap(({ day }, index) => {
     if ((dailyCycles.length - 1 - index) % stride !== 0) return [];
-    return { index, text: day === today ? 'Today' : getWallClock(day).format(isWeek ? 'ddd' : 'D MMM') };
+    return {
+      index,
+      text: day === today && hasRoomForToday ? 'Today' : getWallClock(day).format(isWeek ? 'ddd' : 'D MMM'),
+    };
   });
 }

@@ -34,7 +34,7 @@ export function LoadCard({
         <Text variant="secondary" color="textMuted">
           {averageLoadPct === null
             ? 'The machine didn’t measure the load of these cycles.'
-            : `Racks above ${LOAD_HINT_LIMIT_PCT}% make good use of water and energy.`}
+            : `Aim for racks that are over ${LOAD_HINT_LIMIT_PCT}% full.`}
         </Text>
       ) : (
         <Notice

@@ -15,7 +15,7 @@ import { ProgramCyclesCard } from './program-cycles-card';
 import { listProgramTotals } from './statistics-texts';
 
 /** From this value on, a figure and its unit no longer fit half the width of a small phone. */
-const LARGE_UNIT_THRESHOLD = 10_000;
+const LARGE_UNIT_THRESHOLD = 1000;
 
 function formatAmount(
   amount: number | null,
@@ -24,7 +24,7 @@ function formatAmount(
 ): { value: string; unit?: string } {
   if (amount === null) return { value: formatNumber(amount) };
   if (amount < LARGE_UNIT_THRESHOLD) return { value: formatNumber(amount), unit };
-  return { value: formatNumber(amount / 1000, 1), unit: largeUnit };
+  return { value: formatNumber(amount / 1000, amount < 100_000 ? 1 : 0), unit: largeUnit };
 }
 
 export function TotalizerSection({
@@ -42,7 +42,7 @@ export function TotalizerSection({
         title="Since installation"
         trailing={
           <Text variant="caption" color="textMuted">
-            {formatSiteTime(totalizer.updatedAt)}
+            as of {formatSiteTime(totalizer.updatedAt)}
           </Text>
         }
       />
