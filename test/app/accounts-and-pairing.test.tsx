@@ -7,7 +7,7 @@ import './support/bottom-sheet-mock';
 import { renderApp } from './support/render-app';
 import { fillFields, pressButton, signIn } from './support/user-actions';
 
-const PROFILE_FIELDS = { Name: 'Maria Rossi', Company: 'Harbour Bistro', Password: 'correct horse' };
+const PROFILE_FIELDS = { Name: 'Head Chef', Company: 'Harbour Bistro', Password: 'correct horse' };
 
 async function openScanner(options = {}) {
   const manager = await backend.createManager();
@@ -87,7 +87,7 @@ describe('session', () => {
   test('reports an unreachable server at sign-in', async () => {
     await renderApp({ preparePhone: (phone) => phone.setNetworkMode('serverUnreachable') });
 
-    await signIn({ email: 'maria@example.com', password: 'correct horse' });
+    await signIn({ email: 'chef@example.com', password: 'correct horse' });
 
     expect(await screen.findByText('Can’t sign in, try again')).toBeOnTheScreen();
   });

@@ -120,7 +120,7 @@ describe('HACCP', () => {
 
     await pressButton('Add to the log');
 
-    expect(await screen.findByText(/^Maria Rossi · /)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Head Chef · /)).toBeOnTheScreen();
     expect(screen.getByText('Called a technician')).toBeOnTheScreen();
   });
 });

@@ -239,7 +239,7 @@ describe('team', () => {
 
   test('revokes a technician’s access after a confirmation', async () => {
     const { answerDialog } = await openMachineScreen('manager', 'team');
-    await pressButton('Revoke access for Tom Becker');
+    await pressButton('Revoke access for Field Technician');
 
     await answerDialog('Revoke');
 

@@ -10,7 +10,7 @@ const FIRST_CYCLE_MS = Date.parse('2026-06-01T10:00:00Z');
 /** A machine in Rome, paired on 1 January 2026. The clock then shows 10 July 2026, 14:00 in Rome. */
 export async function createExportContext(settings = {}) {
   clock.setTime('2026-01-01T12:00:00Z');
-  const manager = await createManager({ name: 'Anna Rossi' });
+  const manager = await createManager({ name: 'Head Chef' });
   const { machine } = await createPairedMachine({
     owner: manager,
     nickname: 'Hood',

@@ -13,7 +13,7 @@ import { writeTemporaryFile } from '../../../test/operator/temporary-files';
 const certificate = await createCertificate();
 const dispatcher = new Agent({ connect: { ca: certificate.cert } });
 const REGISTRATION = {
-  name: 'Anna Rossi',
+  name: 'Head Chef',
   email: 'anna@example.com',
   password: 'correct-horse',
   role: 'manager',

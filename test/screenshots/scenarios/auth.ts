@@ -32,8 +32,8 @@ export async function captureRegister({ backend, page, phone, launchApp, capture
   await waitForText(page, 'Enter your name.');
   await captureState('register-technician-field-errors');
   await fillFields(page, {
-    Name: 'Tom Becker',
-    Company: 'Becker Service',
+    Name: 'Field Technician',
+    Company: 'Harbour Service',
     'Certification number': 'CT-20418',
     'E-mail': email,
     Password: 'correct horse',

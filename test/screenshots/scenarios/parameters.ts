@@ -46,7 +46,7 @@ export async function captureBatch(context: ScenarioContext) {
   await captureState('save-accepted');
   await clickButton(page, 'Done');
   await clickButton(page, 'Change history');
-  await waitForText(page, 'Tom Becker');
+  await waitForText(page, 'Field Technician');
   await captureState('history');
 }
 

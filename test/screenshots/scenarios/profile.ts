@@ -17,7 +17,7 @@ export async function captureAccountForms({
   await clickButton(page, 'Save');
   await waitForText(page, 'Enter your name.');
   await captureState('details-invalid');
-  await fillFields(page, { Name: 'Maria Conti' });
+  await fillFields(page, { Name: 'Sous Chef' });
   await phone.setNetworkMode('airplane');
   await clickButton(page, 'Save');
   await waitForText(page, 'You’re offline');
@@ -95,7 +95,7 @@ export async function captureTechnicianProfile({
   captureState,
 }: ScenarioContext) {
   const technician = await backend.createTechnician({
-    name: 'Maximiliane Alexandra von Hohenberg-Schwarzenfeld zu Lindenau',
+    name: 'Deputy Head of Kitchen Operations and Hygiene, Northern Sites',
     company: 'Becker and Daughters Commercial Kitchen Equipment Service Ltd',
     email: 'maximiliane.von.hohenberg-schwarzenfeld@example.com',
   });

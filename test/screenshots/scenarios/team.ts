@@ -32,7 +32,7 @@ export async function captureInviteForm({ backend, page, phone, launchApp, captu
   await phone.resetRequests();
   await waitForText(page, 'Waiting for an answer');
   await captureState('pending');
-  await clickButton(page, 'Revoke access for Tom Becker');
+  await clickButton(page, 'Revoke access for Field Technician');
   await page.getByRole('alertdialog').waitFor();
   await captureState('revoke');
 }
@@ -43,7 +43,7 @@ export async function captureLoading(context: ScenarioContext) {
     name: 'team',
     account: manager,
     path: `/machines/${machine.id}/team`,
-    loadedText: 'Tom Becker',
+    loadedText: 'Field Technician',
   });
 }
 

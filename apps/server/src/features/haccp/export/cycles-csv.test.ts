@@ -23,7 +23,7 @@ test('exports a failed cycle with its limits, reason and corrective action', asy
       Result: 'Fail',
       'HACCP pass': 'false',
       Reason: 'Rinse was too cold',
-      'Corrective action': 'Washed the rack again: Twice (Anna Rossi, 2026-07-10 14:00:00 +02:00)',
+      'Corrective action': 'Washed the rack again: Twice (Head Chef, 2026-07-10 14:00:00 +02:00)',
       'Cycles missing before': '0',
       'Time uncertain': 'false',
     },

@@ -50,7 +50,7 @@ test('lists a failure at its time in Rome, with its corrective action', async ()
 
   expect(await getPdfText('from=2026-07-01&to=2026-07-01')).toContain(
     '1 Jul 2026 00:30 +02:00 Standard Cycle 1 58.0 °C limit 55 °C 81.9 °C limit 82 °C Rinse was too cold ' +
-      'Washed the rack again Anna Rossi, 10 Jul 2026, 14:00 +02:00',
+      'Washed the rack again Head Chef, 10 Jul 2026, 14:00 +02:00',
   );
 });
 
