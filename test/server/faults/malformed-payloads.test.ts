@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { connect } from 'node:net';
 import { EVENTS_PATH } from '@dishwasher/domain/events/event-schemas';
 import { haccpEndpoints } from '@dishwasher/domain/haccp/haccp-endpoints';
 import { machineEndpoints } from '@dishwasher/domain/machines/machine-endpoints';
@@ -6,6 +7,7 @@ import { MACHINE_TOPICS } from '@dishwasher/domain/protocol/topics';
 import { statisticsEndpoints } from '@dishwasher/domain/statistics/statistics-endpoints';
 import { ROUTES } from '@dishwasher/server/http/routes';
 import fc from 'fast-check';
+import { generate } from 'mqtt-packet';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { WebSocket } from 'ws';
 import { CONFIGURATION, createCycle, createTelemetry } from '../../../bench/data/messages';
@@ -115,6 +117,35 @@ test.each([...MACHINE_TOPICS, 'unknown'])(
     );
 
     await expect.poll(() => client.errors.length).toBe(30);
+  },
+);
+
+test.each([4, 5])(
+  'keeps serving after corrupted packets of MQTT protocol version %i',
+  async (protocolVersion) => {
+    const { machine } = await addIdleMachine(context.deployment, server);
+    const { serial, machineSecret } = machine;
+    const packets = [
+      { cmd: 'connect', protocolVersion, clientId: serial, username: serial, password: machineSecret },
+      { cmd: 'subscribe', messageId: 1, subscriptions: [{ topic: `machines/${serial}/errors`, qos: 1 }] },
+      { cmd: 'publish', messageId: 2, qos: 2, topic: `machines/${serial}/cycles`, payload: '{}' },
+      { cmd: 'pubrel', messageId: 2 },
+      { cmd: 'unsubscribe', messageId: 3, unsubscriptions: [`machines/${serial}/errors`] },
+    ];
+    const validBytes = Buffer.concat(packets.map((packet) => generate(packet, { protocolVersion })));
+
+    await fc.assert(
+      fc.asyncProperty(fc.noBias(fc.nat(validBytes.length - 1)), fc.nat(255), async (index, byte) => {
+        const socket = connect(server.mqttPort, '127.0.0.1').on('error', () => undefined);
+        // A corrupted length can leave the server waiting for more input, with no answer.
+        socket.once('data', () => socket.destroy()).setTimeout(100, () => socket.destroy());
+        socket.write(Buffer.from(validBytes).fill(byte, index, index + 1));
+        await new Promise((resolve) => socket.once('close', resolve));
+      }),
+      { seed: SEED, numRuns: 100, endOnFailure: true },
+    );
+
+    await addIdleMachine(context.deployment, server);
   },
 );
 

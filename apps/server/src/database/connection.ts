@@ -26,6 +26,9 @@ export function connectDatabase(databaseUrl: string, onConnectionError: (error: 
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     types: createTypeParsers(),
+    // JIT takes longer to compile the largest of these queries than PostgreSQL takes to run them.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits the hook, despite its type.
+    onConnect: (client) => client.query('set jit = off'),
   });
   // An `error` event without a listener ends the process. The pool listens only to its idle clients.
   pool.on('connect', (client) => client.on('error', onConnectionError));
