@@ -96,8 +96,8 @@ export async function captureTechnicianProfile({
 }: ScenarioContext) {
   const technician = await backend.createTechnician({
     name: 'Deputy Head of Kitchen Operations and Hygiene, Northern Sites',
-    company: 'Becker and Daughters Commercial Kitchen Equipment Service Ltd',
-    email: 'maximiliane.von.hohenberg-schwarzenfeld@example.com',
+    company: 'Northern Harbour Commercial Kitchen Equipment Service Ltd',
+    email: 'kitchen.operations.and.hygiene.northern@example.com',
   });
   await launchApp({ account: technician, path: '/profile' });
   await waitForText(page, 'Service User');
