@@ -1,5 +1,6 @@
 // Usage: npm run screenshots [-- <file name prefix>[/<part of a scenario name>] …]
 import { readdir } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { basename } from 'node:path';
 import { launchBrowser } from '../browser/support/launch-browser';
 import { startPreviewServer } from '../browser/support/preview-server';
@@ -34,12 +35,18 @@ if (files.length === 0) throw new Error(`no scenario matches the filters ${JSON.
 
 const previewServer = await startPreviewServer();
 const browser = await launchBrowser();
-try {
-  for (const file of files) {
+
+async function runRemainingFiles() {
+  for (let file = files.shift(); file !== undefined; file = files.shift()) {
     const failures = await runScenarioFile(browser, previewServer.url, file);
     for (const failure of failures) console.error(failure);
     if (failures.length > 0) process.exitCode = 1;
   }
+}
+
+try {
+  // Each file takes about two cores: one for Chromium and one for its backend and the images.
+  await Promise.all(Array.from({ length: Math.ceil(availableParallelism() / 2) }, runRemainingFiles));
 } finally {
   await browser.close();
   await previewServer.stop();
