@@ -84,6 +84,8 @@ export const historySchema = z.strictObject({
   cyclesPerDay: z.number().int().positive().optional(),
   /** Keeps the average load fill below 60%. */
   isUnderloaded: z.boolean().default(false),
+  /** Gives the last 3 hours the rack count of a meal peak, at any hour of the day. */
+  endsInPeak: z.boolean().default(false),
   /** Cycles with a cold rinse. The newest is among the last few cycles. */
   failureCount: z.number().int().nonnegative().default(0),
   /** Omits 7 consecutive cycle records shortly before the end of the history. */

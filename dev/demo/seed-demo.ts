@@ -78,7 +78,11 @@ async function seedMachine(clients: DemoClients, machine: DemoMachine): Promise<
   const { id } = await clients.callAsManager(pairingEndpoints.pairMachine, {
     body: { ...DEMO_SITE, serial, code: pairingCode, nickname, timeZone: DateTime.now().zoneName },
   });
-  await clients.control.seedHistory(serial, { ...machine.history, dayCount: DEMO_HISTORY_DAYS });
+  await clients.control.seedHistory(serial, {
+    ...machine.history,
+    dayCount: DEMO_HISTORY_DAYS,
+    endsInPeak: true,
+  });
   await seedCorrectiveActions(clients, id);
   await seedServiceRecords(clients, id, machine);
   await clients.control.updateMachine(serial, { status, alarms });

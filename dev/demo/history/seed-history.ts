@@ -9,23 +9,14 @@ import { storeCycles } from '@dishwasher/server/features/haccp/store-cycles';
 
 const SECONDS_PER_DAY = 86_400;
 
-/**
- * Stores simulated history through the server's own `storeCycles`, which judges each record. Its cycle numbers
- * continue the machine's counter, so call it before the machine runs or publishes any cycle.
- */
-export async function seedHistory(
+/** Stores simulated history through the server's own `storeCycles`, which judges each record. */
+export async function storeHistory(
   context: BackendContext,
   machine: SimulatedMachine,
-  options: HistoryOptions,
+  options: HistoryOptions & { earliestStartMs?: number },
 ): Promise<void> {
   const { clock, database } = context;
-  const {
-    id: machineId,
-    serial,
-    ownerId,
-    timeZone,
-  } = await getPairedMachineRow(database, machine.state.serial);
-  await backdateOwnership(database, serial, options.dayCount * SECONDS_PER_DAY);
+  const { id: machineId, ownerId, timeZone } = await getPairedMachineRow(database, machine.state.serial);
   const history = simulateHistory(machine.state, { ...options, timeZone, nowMs: clock.getTime().getTime() });
   const messages = history.cycles.map((cycle) => cycleMessageSchema.parse(cycle));
 
@@ -44,4 +35,14 @@ export async function seedHistory(
     }
   });
   await machine.report();
+}
+
+/** The cycle numbers continue the machine's counter, so call this before the machine runs or publishes a cycle. */
+export async function seedHistory(
+  context: BackendContext,
+  machine: SimulatedMachine,
+  options: HistoryOptions,
+): Promise<void> {
+  await backdateOwnership(context.database, machine.state.serial, options.dayCount * SECONDS_PER_DAY);
+  await storeHistory(context, machine, options);
 }

@@ -24,6 +24,19 @@ test('the history ends before the current time', () => {
   expect(Date.parse(cycles.at(-1).endedAt)).toBeLessThan(NOW_MS);
 });
 
+test('endsInPeak gives cycles in the hours before 04:00', () => {
+  const options = historySchema.parse({ dayCount: 1, endsInPeak: true });
+  const nowMs = Date.parse('2026-06-10T04:00:00Z');
+
+  const { cycles } = simulateHistory(createMachineState('S1', 'H-500'), {
+    ...options,
+    timeZone: 'UTC',
+    nowMs,
+  });
+
+  expect(cycles.length).toBeGreaterThan(20);
+});
+
 test.each([
   ['H-500', 82],
   ['U-300', 82],

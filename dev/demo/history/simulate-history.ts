@@ -6,7 +6,7 @@ import { PROFILES } from '../../simulator/model/profiles';
 import { DRAIN_PROGRAM_ID } from '../../simulator/model/programs';
 import { roundTo } from '../../simulator/model/round-to';
 import { simulateCycle } from '../../simulator/model/simulate-cycle';
-import { planCycles, type PlannedCycle } from './plan-cycles';
+import { planCycles, type PlannedCycle, type PlanOptions } from './plan-cycles';
 import { createRandom, type Random } from './random';
 
 const HOUR_MS = 3_600_000;
@@ -119,7 +119,7 @@ function getPastAlarms(cycles: CycleMessage[], alarmCount: number, random: Rando
 /** Simulates the days that end at `nowMs`, and adds their cycles to `state.totalizer`. */
 export function simulateHistory(
   state: MachineState,
-  options: HistoryOptions & { timeZone: string; nowMs: number },
+  options: HistoryOptions & Pick<PlanOptions, 'timeZone' | 'earliestStartMs' | 'nowMs'>,
 ): SimulatedHistory {
   const random = createRandom(state.serial);
   const cyclesPerDay = options.cyclesPerDay ?? PROFILES[state.model].cyclesPerDay;
