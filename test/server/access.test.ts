@@ -1,3 +1,4 @@
+import { liveEventSchema } from '@dishwasher/domain/events/event-schemas';
 import { describe, expect, test } from 'vitest';
 import {
   anonymousClient,
@@ -10,7 +11,6 @@ import { publishTestDocument } from '../support/documents';
 import { openEvents } from '../support/live-events';
 import { createMachineWithTechnician, createModel, grantAccess } from '../support/machines';
 import { WARNING_ALARM } from '../support/messages';
-import { liveEventSchema } from '@dishwasher/domain/events/event-schemas';
 
 const MACHINE = '/machines/{machineId}';
 const RINSE_CHANGE = { changes: [{ code: 'P02', value: 86, expectedValue: 85 }] };

@@ -1,10 +1,10 @@
+import { expireCommands } from '@dishwasher/server/features/commands/expire-commands';
 import { describe, expect, test } from 'vitest';
 import { listInboxTitles } from '../support/accounts';
 import { openEvents } from '../support/live-events';
 import { connectMachine, createPairedMachine } from '../support/machines';
 import { CRITICAL_ALARM, WARNING_ALARM } from '../support/messages';
 import { clock, restartServer, server } from '../support/test-server';
-import { expireCommands } from '@dishwasher/server/features/commands/expire-commands';
 
 async function createCommandContext() {
   const { owner, machine } = await createPairedMachine();

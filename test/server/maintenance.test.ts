@@ -1,9 +1,9 @@
+import { sendMaintenanceReminders } from '@dishwasher/server/features/maintenance/maintenance-reminders';
 import { describe, expect, test } from 'vitest';
 import { listInboxTitles } from '../support/accounts';
 import { createMachineWithTechnician, createModel, createPairedMachine } from '../support/machines';
 import { CRITICAL_ALARM } from '../support/messages';
 import { clock, server } from '../support/test-server';
-import { sendMaintenanceReminders } from '@dishwasher/server/features/maintenance/maintenance-reminders';
 
 async function createMaintenanceContext() {
   const model = await createModel({ maintenanceInterval: { days: 30, cycles: 2 } });

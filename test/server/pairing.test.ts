@@ -1,3 +1,4 @@
+import { rotatePairingCode } from '@dishwasher/server/features/provisioning/rotate-credentials';
 import { describe, expect, test } from 'vitest';
 import { createManager, listInboxTitles } from '../support/accounts';
 import {
@@ -9,7 +10,6 @@ import {
 } from '../support/machines';
 import { buildCycle, CRITICAL_ALARM } from '../support/messages';
 import { clock, server } from '../support/test-server';
-import { rotatePairingCode } from '@dishwasher/server/features/provisioning/rotate-credentials';
 
 const WRONG_CODE = '0000-0000-0000';
 

@@ -1,10 +1,10 @@
 import { once } from 'node:events';
+import { rotateMachineSecret } from '@dishwasher/server/features/provisioning/rotate-credentials';
 import { describe, expect, test } from 'vitest';
 import { openEvents } from '../support/live-events';
 import { connectMachine, createPairedMachine, provisionMachine } from '../support/machines';
 import { buildTelemetry, CONFIGURATION, CRITICAL_ALARM } from '../support/messages';
 import { clock, queryRows, server } from '../support/test-server';
-import { rotateMachineSecret } from '@dishwasher/server/features/provisioning/rotate-credentials';
 
 async function getMachineAfter(publishMessages) {
   const { owner, machine } = await createPairedMachine();

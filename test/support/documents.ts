@@ -1,6 +1,6 @@
-import { writeTemporaryFile } from '../operator/temporary-files';
-import { server } from './test-server';
 import { publishDocument } from '@dishwasher/server/features/documents/publish-document';
+import { writeTemporaryFile } from './temporary-files';
+import { server } from './test-server';
 
 /** Returns the document's id. */
 export function publishTestDocument(model: string, { content = '%PDF-1.7 test', ...overrides } = {}) {

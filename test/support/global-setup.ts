@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { pino } from 'pino';
-import { createDatabase, dropDatabase } from '../../dev/database/databases';
 import { connectDatabase } from '@dishwasher/server/database/connection';
 import { migrateDatabase } from '@dishwasher/server/database/migrate';
 import { openJobQueue } from '@dishwasher/server/jobs/job-queue';
+import { pino } from 'pino';
+import { createDatabase, dropDatabase } from '../../dev/database/databases';
 
 /** Migrates one template database, which each test file clones. */
 export async function setup(project) {

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import mqtt from 'mqtt';
-import { expect, onTestFinished } from 'vitest';
-import { createManager, createTechnician } from './accounts';
-import { buildCycle, buildTelemetry, CONFIGURATION } from './messages';
-import { clock, ports, server } from './test-server';
 import { modelCatalogSchema } from '@dishwasher/domain/models/model-schemas';
 import { cycleMessageSchema } from '@dishwasher/domain/protocol/message-schemas';
 import { storeCycles } from '@dishwasher/server/features/haccp/store-cycles';
 import { importModel } from '@dishwasher/server/features/models/import-model';
 import { provisionMachines } from '@dishwasher/server/features/provisioning/provision-machines';
+import mqtt from 'mqtt';
+import { expect, onTestFinished } from 'vitest';
+import { createManager, createTechnician } from './accounts';
+import { buildCycle, buildTelemetry, CONFIGURATION } from './messages';
+import { clock, ports, server } from './test-server';
 
 /** Returns the code of a new model. */
 export async function createModel(overrides = {}) {

@@ -1,14 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { buildServer } from '@dishwasher/server/build-server';
 import { sql } from 'kysely';
 import { pino } from 'pino';
-import { afterAll, beforeAll, beforeEach, expect, inject } from 'vitest';
-import { createDatabase, dropDatabase } from '../../dev/database/databases';
+import { afterAll, beforeAll, beforeEach, expect } from 'vitest';
 import { createRecordingMailer } from '../../dev/server/recording-mailer';
 import { createRecordingNotifier } from '../../dev/server/recording-notifier';
-import { buildServer } from '@dishwasher/server/build-server';
+import { cloneTemplateDatabase } from './test-database';
 
 const START_TIME = '2026-06-30T10:00:00.000Z';
 
@@ -29,7 +28,7 @@ export const notifier = createRecordingNotifier(clock);
 export let server;
 export let ports;
 
-const databaseName = `dishwasher_test_${randomUUID().slice(0, 8)}`;
+let database;
 let config;
 
 async function startServer() {
@@ -52,8 +51,9 @@ export async function waitForJobs() {
 }
 
 beforeAll(async () => {
+  database = await cloneTemplateDatabase();
   config = {
-    databaseUrl: await createDatabase(databaseName, inject('templateName')),
+    databaseUrl: database.databaseUrl,
     sessionSecret: 'a session secret of at least 32 characters',
     documentsDirectory: await mkdtemp(join(tmpdir(), 'dishwasher-documents-')),
   };
@@ -68,6 +68,6 @@ beforeEach(() => {
 
 afterAll(async () => {
   await server.close();
-  await dropDatabase(databaseName);
+  await database.dropClone();
   await rm(config.documentsDirectory, { recursive: true });
 });

@@ -4,11 +4,11 @@ import { connectAsync } from 'mqtt';
 import { Agent, fetch } from 'undici';
 import { expect, onTestFinished, test } from 'vitest';
 import { WebSocket } from 'ws';
-import { runAdminWith } from '../../../test/operator/admin-cli';
-import { createCertificate } from '../../../test/operator/credentials';
-import { listenOnLoopback } from '../../../test/operator/loopback-server';
-import { runServerToExit, startServerProcess } from '../../../test/operator/server-process';
-import { writeTemporaryFile } from '../../../test/operator/temporary-files';
+import { runAdminWith } from '../../../test/support/admin-cli';
+import { listenOnLoopback } from '../../../test/support/loopback-server';
+import { createCertificate } from '../../../test/support/pem-credentials';
+import { runServerToExit, startServerProcess } from '../../../test/support/server-process';
+import { writeTemporaryFile } from '../../../test/support/temporary-files';
 
 const certificate = await createCertificate();
 const dispatcher = new Agent({ connect: { ca: certificate.cert } });

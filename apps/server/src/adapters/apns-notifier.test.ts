@@ -2,13 +2,13 @@ import { createSecureServer, type IncomingHttpHeaders } from 'node:http2';
 import { json } from 'node:stream/consumers';
 import { jwtVerify } from 'jose';
 import { expect, test } from 'vitest';
-import { createCertificate, createSigningKeys } from '../../../../test/operator/credentials';
-import { listenOnLoopback } from '../../../../test/operator/loopback-server';
-import { createPushMessage } from '../../../../test/operator/push-message';
-import { createRecordingLogger } from '../../../../test/operator/recording-logger';
+import { listenOnLoopback } from '../../../../test/support/loopback-server';
+import { createCertificate, createSigningKeys } from '../../../../test/support/pem-credentials';
+import { buildPushMessage } from '../../../../test/support/push-message';
+import { createRecordingLogger } from '../../../../test/support/recording-logger';
 import { createApnsNotifier } from './apns-notifier';
 
-const MESSAGE = createPushMessage('ios');
+const MESSAGE = buildPushMessage('ios');
 const certificate = await createCertificate();
 const { publicKey, privateKeyPem } = createSigningKeys('ec');
 const clock = { getTime: () => new Date('2026-07-01T00:00:00Z') };

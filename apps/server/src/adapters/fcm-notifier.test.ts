@@ -2,13 +2,13 @@ import { createServer } from 'node:http';
 import { json, text } from 'node:stream/consumers';
 import { jwtVerify } from 'jose';
 import { expect, test } from 'vitest';
-import { createSigningKeys } from '../../../../test/operator/credentials';
-import { listenOnLoopback } from '../../../../test/operator/loopback-server';
-import { createPushMessage } from '../../../../test/operator/push-message';
-import { createRecordingLogger } from '../../../../test/operator/recording-logger';
+import { listenOnLoopback } from '../../../../test/support/loopback-server';
+import { createSigningKeys } from '../../../../test/support/pem-credentials';
+import { buildPushMessage } from '../../../../test/support/push-message';
+import { createRecordingLogger } from '../../../../test/support/recording-logger';
 import { createFcmNotifier } from './fcm-notifier';
 
-const MESSAGE = createPushMessage('android');
+const MESSAGE = buildPushMessage('android');
 const SUCCESS = { status: 200, body: { name: 'projects/project-1/messages/1' } };
 const { publicKey, privateKeyPem } = createSigningKeys('rsa');
 

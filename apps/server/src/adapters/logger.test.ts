@@ -1,6 +1,6 @@
 import pg from 'pg';
 import { expect, test } from 'vitest';
-import { createRecordingLogger } from '../../../../test/operator/recording-logger';
+import { createRecordingLogger } from '../../../../test/support/recording-logger';
 
 function logError(error: Error) {
   const { logger, entries } = createRecordingLogger();

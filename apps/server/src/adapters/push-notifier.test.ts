@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { createPushMessage } from '../../../../test/operator/push-message';
-import { createRecordingLogger } from '../../../../test/operator/recording-logger';
+import { buildPushMessage } from '../../../../test/support/push-message';
+import { createRecordingLogger } from '../../../../test/support/recording-logger';
 import { systemClock } from './clock';
 import { createPushNotifier } from './push-notifier';
 
@@ -9,14 +9,14 @@ test.each(['ios', 'android'] as const)(
   async (platform) => {
     const notifier = createPushNotifier({}, systemClock, createRecordingLogger().logger);
 
-    expect(await notifier.sendPush(createPushMessage(platform))).toBe('notConfigured');
+    expect(await notifier.sendPush(buildPushMessage(platform))).toBe('notConfigured');
   },
 );
 
 test('logs each platform without credentials once', async () => {
   const { logger, entries } = createRecordingLogger();
 
-  await createPushNotifier({}, systemClock, logger).sendPush(createPushMessage('ios'));
+  await createPushNotifier({}, systemClock, logger).sendPush(buildPushMessage('ios'));
 
   expect(entries.map(({ msg }) => msg)).toEqual([
     'APNS_* settings are not set; iOS users get the inbox only',

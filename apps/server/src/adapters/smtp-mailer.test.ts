@@ -2,8 +2,8 @@ import { createServer } from 'node:net';
 import { type ParsedMail, simpleParser } from 'mailparser';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { expect, test } from 'vitest';
-import { listenOnLoopback } from '../../../../test/operator/loopback-server';
-import { createRecordingLogger } from '../../../../test/operator/recording-logger';
+import { listenOnLoopback } from '../../../../test/support/loopback-server';
+import { createRecordingLogger } from '../../../../test/support/recording-logger';
 import { createSmtpMailer } from './smtp-mailer';
 
 const FROM = 'Dishwasher Remote <service@example.com>';

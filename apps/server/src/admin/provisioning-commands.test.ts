@@ -3,9 +3,9 @@ import { join } from 'node:path';
 import { Writable } from 'node:stream';
 import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
-import { createAdminContext } from '../../../../test/operator/admin-cli';
-import { extractPdfText } from '../../../../test/operator/pdf-text';
-import { writeTemporaryFile } from '../../../../test/operator/temporary-files';
+import { createAdminContext } from '../../../../test/support/admin-cli';
+import { extractPdfText } from '../../../../test/support/pdf-text';
+import { writeTemporaryFile } from '../../../../test/support/temporary-files';
 import { hashSecret } from '../features/provisioning/machine-secrets';
 
 const PROVISION_S1 = ['provision-machine', '--serial', 'S1', '--model', 'H-500', '--json'];

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { writeTemporaryFile } from '../../../../test/operator/temporary-files';
+import { writeTemporaryFile } from '../../../../test/support/temporary-files';
 import { MODEL_COLUMN, SERIAL_COLUMN } from './machine-rows';
 import { readCsvRows } from './read-csv-rows';
 

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { createAdminContext, runAdminWith } from '../../../../test/operator/admin-cli';
-import { writeTemporaryFile } from '../../../../test/operator/temporary-files';
+import { createAdminContext, runAdminWith } from '../../../../test/support/admin-cli';
+import { writeTemporaryFile } from '../../../../test/support/temporary-files';
 
 const CATALOG = { model: 'x-1', name: 'Hood 85°', kind: 'hood' };
 const DOCUMENT_OPTIONS = ['--model', 'x-1', '--kind', 'manual', '--title', 'Manual', '--version', '1.10'];

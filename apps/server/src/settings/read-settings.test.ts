@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { createCertificate, createSigningKeys } from '../../../../test/operator/credentials';
-import { writeTemporaryFile } from '../../../../test/operator/temporary-files';
+import { createCertificate, createSigningKeys } from '../../../../test/support/pem-credentials';
+import { writeTemporaryFile } from '../../../../test/support/temporary-files';
 import { readSettings } from './read-settings';
 
 const REQUIRED_VARIABLES = {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createExportContext } from '../../../../../../test/operator/export-context';
+import { createExportContext } from '../../../../../../test/support/export-context';
 import { getAccessibleMachine } from '../../machines/machine-access';
 import { generateCyclesCsv } from './cycles-csv';
 

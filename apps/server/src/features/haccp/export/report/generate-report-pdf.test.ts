@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createExportContext } from '../../../../../../../test/operator/export-context';
+import { createExportContext } from '../../../../../../../test/support/export-context';
 
 const JULY_FIRST_MS = Date.parse('2026-07-01T10:00:00Z');
 

@@ -1,6 +1,6 @@
 import type { PushMessage } from '@dishwasher/server/adapters/notifier';
 
-export function createPushMessage(platform: 'ios' | 'android'): PushMessage {
+export function buildPushMessage(platform: 'ios' | 'android'): PushMessage {
   return {
     pushToken: { platform, token: 'device-token-1' },
     title: 'Hood "1"',

@@ -1,9 +1,9 @@
 import { parse } from 'csv-parse/sync';
-import { createManager, signInAgain } from '../support/accounts';
-import { createPairedMachine, insertCycles } from '../support/machines';
-import { buildCycle } from '../support/messages';
-import { clock, server } from '../support/test-server';
+import { createManager, signInAgain } from './accounts';
+import { createPairedMachine, insertCycles } from './machines';
+import { buildCycle } from './messages';
 import { extractPdfText } from './pdf-text';
+import { clock, server } from './test-server';
 
 const FIRST_CYCLE_MS = Date.parse('2026-06-01T10:00:00Z');
 
