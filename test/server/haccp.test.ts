@@ -66,6 +66,12 @@ describe('judgment', () => {
     ]);
   });
 
+  test('a cycle whose times have no seconds is stored', async () => {
+    const { machine, listCycles } = await createHaccpContext();
+    await machine.publishCycle(1, { startedAt: '2026-06-30T10:00Z', endedAt: '2026-06-30T12:02+0200' });
+    expect(await listCycles()).toMatchObject([{ endedAt: '2026-06-30T12:02:00.000+02:00' }]);
+  });
+
   test('the detail has the temperature samples', async () => {
     const { owner, machine, listCycles } = await createHaccpContext();
     await machine.publishCycle(1);

@@ -65,6 +65,17 @@ describe('machine state', () => {
     expect((await owner.get(`${machine.path}/alarms`)).body.items).toMatchObject([CRITICAL_ALARM]);
   });
 
+  test('sentinels in the optional fields still raise the alarm', async () => {
+    const { owner, machine } = await createPairedMachine();
+    await machine.publishTelemetry({
+      alarms: [CRITICAL_ALARM],
+      programId: '',
+      cycleEndsAt: -1,
+      totalizer: { totalCycles: -1, cyclesByProgram: { standard: -1 } },
+    });
+    expect((await owner.get(`${machine.path}/alarms`)).body.items).toMatchObject([CRITICAL_ALARM]);
+  });
+
   test.each([
     [300, 'idle'],
     [301, 'offline'],

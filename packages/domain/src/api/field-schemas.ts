@@ -25,3 +25,11 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .max(maxLength, `Use at most ${maxLength} characters.`)
     .regex(STORABLE_TEXT_PATTERN, 'Remove the unsupported character.');
 }
+
+/** Refuses an array in which two items have the same value of `key`. */
+export function createUniquenessCheck<Key extends string>(key: Key): z.core.$ZodCheck<Record<Key, string>[]> {
+  return z.refine(
+    (items) => new Set(items.map((item) => item[key])).size === items.length,
+    `${key} must be unique`,
+  );
+}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema } from '../api/field-schemas';
+import { createTextSchema, createUniquenessCheck } from '../api/field-schemas';
 import { thresholdsSchema } from '../haccp/threshold-schemas';
 
 export const machineKindSchema = z.enum(['hood', 'undercounter', 'glasswasher']);
@@ -29,10 +29,6 @@ export const modelCatalogSchema = z.strictObject({
     })
     .default({}),
   defaultThresholds: thresholdsSchema.optional(),
-  alarms: z
-    .array(alarmTextSchema)
-    .max(1000)
-    .refine((alarms) => new Set(alarms.map(({ code }) => code)).size === alarms.length, 'code must be unique')
-    .default([]),
+  alarms: z.array(alarmTextSchema).max(1000).check(createUniquenessCheck('code')).default([]),
 });
 export type ModelCatalog = z.infer<typeof modelCatalogSchema>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, siteTimeSchema } from '../api/field-schemas';
+import { createTextSchema, createUniquenessCheck, idSchema, siteTimeSchema } from '../api/field-schemas';
 
 export const parameterSchema = z.object({
   code: createTextSchema(40).min(1),
@@ -23,14 +23,7 @@ const parameterChangeSchema = z.object({
 export type ParameterChange = z.infer<typeof parameterChangeSchema>;
 
 export const parameterBatchSchema = z.object({
-  changes: z
-    .array(parameterChangeSchema)
-    .min(1)
-    .max(100)
-    .refine(
-      (changes) => new Set(changes.map(({ code }) => code)).size === changes.length,
-      'code must be unique',
-    ),
+  changes: z.array(parameterChangeSchema).min(1).max(100).check(createUniquenessCheck('code')),
   haccpConfirmed: z.boolean().optional(),
 });
 export type ParameterBatch = z.infer<typeof parameterBatchSchema>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { alarmSeveritySchema } from '../alarms/alarm-schemas';
-import { createTextSchema, idSchema } from '../api/field-schemas';
+import { createTextSchema, createUniquenessCheck, idSchema } from '../api/field-schemas';
 import { type CommandAction, commandResultSchema } from '../commands/command-schemas';
 import { machineStatusSchema } from '../machines/machine-schemas';
 import { parameterSchema } from '../parameters/parameter-schemas';
@@ -16,12 +16,19 @@ const SECONDS_PER_DAY = 86_400;
 const codeSchema = createTextSchema(40).min(1);
 const counterReadingSchema = createReadingSchema(0, 1e12);
 
+function omitUnknownCounts(counts: Record<string, number | null>): Record<string, number> {
+  return Object.fromEntries(
+    Object.entries(counts).filter((entry): entry is [string, number] => entry[1] !== null),
+  );
+}
+
 const totalizerReadingSchema = z.object({
   totalCycles: counterReadingSchema,
   cyclesByProgram: z
-    .record(codeSchema, z.int().min(0))
+    .record(codeSchema, counterReadingSchema)
     .refine((counts) => Object.keys(counts).length <= 100, 'expected at most 100 programs')
-    .default({}),
+    .nullish()
+    .transform((counts) => omitUnknownCounts(counts ?? {})),
   waterL: counterReadingSchema,
   energyKWh: counterReadingSchema,
   hoursOn: counterReadingSchema,
@@ -37,7 +44,10 @@ export const telemetryMessageSchema = z.object({
   detergentPct: percentReadingSchema,
   rinseAidPct: percentReadingSchema,
   alarms: z.array(z.object({ code: codeSchema, severity: alarmSeveritySchema })).max(50),
-  programId: codeSchema.nullish(),
+  // Firmware with fixed-size strings reports no program as an empty one.
+  programId: createTextSchema(40)
+    .nullish()
+    .transform((programId) => programId || null),
   phaseEndsAt: machineTimeSchema.nullish(),
   cycleEndsAt: machineTimeSchema.nullish(),
   doorClosed: z.boolean().nullish(),
@@ -57,22 +67,13 @@ const programReadingSchema = z.object({
 
 export const configurationMessageSchema = z.object({
   firmwareVersion: createTextSchema(40).min(1),
-  programs: z
-    .array(programReadingSchema)
-    .max(100)
-    .refine(
-      (programs) => new Set(programs.map(({ id }) => id)).size === programs.length,
-      'id must be unique',
-    ),
+  programs: z.array(programReadingSchema).max(100).check(createUniquenessCheck('id')),
   parameters: z
     .array(
       parameterSchema.refine(({ min, max }) => min <= max, { path: ['max'], error: 'must not be below min' }),
     )
     .max(1000)
-    .refine(
-      (parameters) => new Set(parameters.map(({ code }) => code)).size === parameters.length,
-      'code must be unique',
-    ),
+    .check(createUniquenessCheck('code')),
 });
 export type ConfigurationMessage = z.output<typeof configurationMessageSchema>;
 
