@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { anonymousClient } from '../support/accounts';
+import { anonymousClient, createManager } from '../support/accounts';
 
 const JSON_HEADER = { 'content-type': 'application/json' };
 
@@ -12,6 +12,11 @@ test('malformed JSON answers 400', async () => {
     status: 400,
     body: { code: 'invalidRequest' },
   });
+});
+
+test('a route without a body accepts a JSON content type with no content', async () => {
+  const manager = await createManager();
+  expect((await manager.post('/auth/sign-out', undefined, JSON_HEADER)).status).toBe(204);
 });
 
 test('a body over 64 KiB answers 413', async () => {

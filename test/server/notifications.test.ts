@@ -44,6 +44,15 @@ describe('push', () => {
     expect(await listPushes(pushToken)).toEqual([]);
   });
 
+  test('simultaneous registrations of one token all succeed', async () => {
+    const manager = await createManager();
+    const sessions = await Promise.all(Array.from({ length: 6 }, () => signInAgain(manager)));
+    const responses = await Promise.all(
+      sessions.map((session) => session.put('/me/push-token', { platform: 'ios', token: 'shared-token' })),
+    );
+    expect(responses.map(({ status }) => status)).toEqual([204, 204, 204, 204, 204, 204]);
+  });
+
   test('a disabled template still reaches the inbox', async () => {
     const { owner, pushToken, raiseAlarm } = await createPushContext();
     await owner.patch('/me', { disabledPushTemplates: ['alarm'] });

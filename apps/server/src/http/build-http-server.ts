@@ -14,6 +14,15 @@ import { ROUTES } from './routes';
 const MAX_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
 
+/** Many clients send the JSON content type with every request. Fastify's parser refuses it without content. */
+function allowEmptyJsonBody(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    if (body === '') done(null, undefined);
+    else void parseJson(request, body, done);
+  });
+}
+
 export async function buildHttpServer(
   dependencies: ServerDependencies,
   signalListener: SignalListener,
@@ -29,6 +38,7 @@ export async function buildHttpServer(
     exposeHeadRoutes: false,
     frameworkErrors: handleError,
   });
+  allowEmptyJsonBody(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);

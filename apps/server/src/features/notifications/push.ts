@@ -1,4 +1,5 @@
 import type { PushToken } from '@dishwasher/domain/notifications/notification-schemas';
+import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies';
 import type { JobPayloads } from '../../jobs/job-queue';
 
@@ -9,6 +10,8 @@ export async function registerPushToken(
   { platform, token }: PushToken,
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
+    // A new token has no row to lock, and two registrations of it would violate the unique index.
+    await sql`select pg_advisory_xact_lock(hashtext(${token}))`.execute(transaction);
     await transaction
       .updateTable('sessions')
       .set({ pushPlatform: null, pushToken: null })
