@@ -43,7 +43,7 @@ export function createFakePhone(options: FakePhoneOptions): FakePhone {
   const activity = createStore(INITIAL_PHONE_ACTIVITY);
   const transport = createFakeTransport({ apiUrl, transport: options.transport, state, activity });
   const { scanCode, ...scanner } = createFakeScanner(state, options.CameraImage);
-  const { pressDialogButton, ...system } = createFakeSystem(activity);
+  const { pressDialogButton, pressBackButton, ...system } = createFakeSystem(activity);
 
   const device: Device = {
     apiUrl,
@@ -85,6 +85,7 @@ export function createFakePhone(options: FakePhoneOptions): FakePhone {
     tapPush: (data) => state.setState({ isForeground: true, pendingTaps: [data] }),
     rotatePushToken: () => state.setState({ pushToken: createPushToken() }),
     pressDialogButton,
+    pressBackButton,
     listFileNames: fileStore.listFileNames,
     readFileText: async (fileName) => new Response(await readExistingFile(fileStore, fileName)).text(),
     async uninstallApp() {

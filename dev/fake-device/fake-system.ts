@@ -4,10 +4,12 @@ import type { Store } from './store';
 
 interface FakeSystem extends System {
   pressDialogButton: (label: string) => void;
+  pressBackButton: () => void;
 }
 
 export function createFakeSystem(activity: Store<PhoneActivity>): FakeSystem {
   let resolveConfirmation: ((isConfirmed: boolean) => void) | undefined;
+  const backButtonListeners = new Set<() => void>();
 
   return {
     requestConfirmation: (confirmation) =>
@@ -31,6 +33,15 @@ export function createFakeSystem(activity: Store<PhoneActivity>): FakeSystem {
       Promise.resolve(
         activity.setState({ destinations: [...activity.getState().destinations, destination] }),
       ),
+    subscribeToBackButton(listener) {
+      backButtonListeners.add(listener);
+      return () => backButtonListeners.delete(listener);
+    },
+    pressBackButton() {
+      const listener = [...backButtonListeners].at(-1);
+      if (listener === undefined) throw new Error('cannot press the back button: no screen has subscribed');
+      listener();
+    },
     hideSplashScreen: () => activity.setState({ isSplashScreenVisible: false }),
     createUuid: () => crypto.randomUUID(),
   };

@@ -41,6 +41,8 @@ export interface PhoneControls {
   rotatePushToken: () => void;
   /** Throws unless a confirmation dialog with that button is open. */
   pressDialogButton: (label: string) => void;
+  /** Throws unless the focused screen replaces the default action of Android's back button. */
+  pressBackButton: () => void;
   listFileNames: () => Promise<string[]>;
   readFileText: (fileName: string) => Promise<string>;
   /** Deletes everything that iOS deletes with an app. `secureStorage` remains. */

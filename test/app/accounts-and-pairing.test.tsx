@@ -1,9 +1,8 @@
 import { accountEndpoints } from '@dishwasher/domain/accounts/account-endpoints';
 import { machineEndpoints } from '@dishwasher/domain/machines/machine-endpoints';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { backend } from './support/backend';
-import './support/bottom-sheet-mock';
 import { renderApp } from './support/render-app';
 import { fillFields, pressButton, signIn } from './support/user-actions';
 
@@ -186,6 +185,16 @@ describe('pairing', () => {
     await pressButton('Continue');
 
     expect(await screen.findByLabelText('Machine name')).toHaveDisplayValue('Pastry corner');
+  });
+
+  test('returns to the previous step with Android’s back button', async () => {
+    const { phone } = await openScanner();
+    await typeLabel('S1', 'AAAA-AAAA-AAAA');
+    await screen.findByLabelText('Machine name');
+
+    await waitFor(() => phone.pressBackButton());
+
+    expect(await screen.findByLabelText('Serial number')).toHaveDisplayValue('S1');
   });
 
   test('sends one request when a scan fires 30 callbacks', async () => {

@@ -1,3 +1,4 @@
+import { pairingEndpoints } from '@dishwasher/domain/pairing/pairing-endpoints';
 import { screen, waitFor } from '@testing-library/react-native';
 import type { Account, PairedMachine } from '../fixtures/fixtures';
 import { backend } from './support/backend';
@@ -87,6 +88,21 @@ describe('push', () => {
     expect(await screen.findByText(ALARM_TITLE)).toBeOnTheScreen();
     await pressButton('Back');
     expect(await screen.findByRole('heading', { name: 'Bar' })).toBeOnTheScreen();
+  });
+
+  test('a tap dismisses the sheet of the previous screen', async () => {
+    const { manager, phone, push } = await receiveAlarmPush();
+    await backend.createPairedMachine(manager, { nickname: 'Bar' });
+    await pressButton(/^Bar/);
+    await pressButton('Start program');
+    await screen.findByText('Start Standard');
+
+    phone.tapPush(push.data);
+
+    await findSelectedTab(/^Alarms/);
+    await waitFor(() =>
+      expect(screen.queryByText('Start Standard', { includeHiddenElements: true })).toBeNull(),
+    );
   });
 
   test('a tap without a session opens Alarms after the sign-in', async () => {
@@ -200,7 +216,7 @@ describe('documents', () => {
     const { manager, machine } = await backend.createManagerWithMachine();
     await backend.control.publishDocument({ kind: 'manual', title, version: '1.0' });
     const path = `/machines/${machine.id}/documents`;
-    return { path, ...(await renderApp({ account: manager, path })) };
+    return { manager, machine, path, ...(await renderApp({ account: manager, path })) };
   }
 
   async function downloadDocument(title: string) {
@@ -232,6 +248,14 @@ describe('documents', () => {
     expect(await phone.readFileText(phone.getActivity().openedFileNames[0]!)).toMatch(/^%PDF-/);
   });
 
+  test('deletes a downloaded document after the last machine of its model is removed', async () => {
+    const { phone, manager, machine } = await downloadDocument('Descaling guide');
+
+    await manager.callApi(pairingEndpoints.releaseMachine, { params: { machineId: machine.id } });
+
+    await waitFor(async () => expect(await phone.listFileNames()).toEqual([]));
+  });
+
   test('offers a retry after an interrupted download', async () => {
     const { phone } = await openDocuments('Wiring diagram');
     phone.setDownloadMode('failing');
@@ -251,7 +275,9 @@ describe('documents', () => {
     await pressButton(/^Open Service manual, Version 2.0 available/);
 
     await waitFor(() =>
-      expect(phone.getActivity().openedFileNames).toEqual([expect.stringMatching(/^Service-manual-1\.0-/)]),
+      expect(phone.getActivity().openedFileNames).toEqual([
+        expect.stringMatching(/^H-500_Service-manual-1\.0-/),
+      ]),
     );
   });
 });

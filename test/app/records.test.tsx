@@ -1,4 +1,5 @@
 import { accountEndpoints } from '@dishwasher/domain/accounts/account-endpoints';
+import { pairingEndpoints } from '@dishwasher/domain/pairing/pairing-endpoints';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { CycleOverrides } from '../../dev/control/control-schemas';
 import { advanceTime, backend } from './support/backend';
@@ -60,6 +61,17 @@ describe('HACCP', () => {
 
     expect(await screen.findByRole('button', { name: /Spreadsheet/ })).toBeOnTheScreen();
     expect(phone.getActivity().sharedFileNames).toEqual([]);
+  });
+
+  test('deletes an exported file after its machine is removed', async () => {
+    const { phone, manager, machine } = await openTabWithCycles('haccp', [{}]);
+    await pressButton('Export');
+    await pressButton(/Spreadsheet/);
+    await readSharedFile(phone);
+
+    await manager.callApi(pairingEndpoints.releaseMachine, { params: { machineId: machine.id } });
+
+    await waitFor(async () => expect(await phone.listFileNames()).toEqual([]));
   });
 
   test('reports an interrupted export', async () => {
@@ -160,7 +172,7 @@ describe('statistics', () => {
   test('shows a chart for one cycle', async () => {
     await openTabWithCycles('statistics', [{}]);
 
-    expect(await screen.findByRole('slider', { name: /1 cycle in 7 days/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('adjustable', { name: /1 cycle in 7 days/ })).toBeOnTheScreen();
   });
 
   test('estimates the savings for half-empty racks', async () => {
@@ -182,4 +194,15 @@ test('shows the viewed cycles offline on the next day', async () => {
 
   expect(await screen.findByText('Quick')).toBeOnTheScreen();
   expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+});
+
+test('moves "Today" to the new day while the app stays open', async () => {
+  await openTabWithCycles('haccp', [{}]);
+  await pressButton(/^Period/);
+  await pressRadio('Today');
+  await screen.findByRole('button', { name: /Standard/ });
+
+  await advanceTime(SECONDS_PER_DAY);
+
+  expect(await screen.findByText('No cycles in this period')).toBeOnTheScreen();
 });

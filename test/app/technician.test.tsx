@@ -131,7 +131,7 @@ describe('parameters', () => {
     await openMachineScreen('technician', 'parameters', { state: { faults: { rejectCommands: true } } });
     await draftValue('Tank temperature', '62');
     await saveChanges();
-    await screen.findByText('Refused by the machine');
+    await screen.findByText('Changes weren’t saved');
 
     await pressButton('Close');
 

@@ -113,6 +113,6 @@ export async function captureSparseSamples({
 export async function captureUnknownCycle({ backend, page, launchApp, captureState }: ScenarioContext) {
   const { manager, machine } = await backend.createManagerWithMachine();
   await launchApp({ account: manager, path: `/machines/${machine.id}/cycles/${crypto.randomUUID()}` });
-  await waitForText(page, 'Couldn’t load this');
+  await waitForText(page, 'Not found');
   await captureState('error');
 }

@@ -2,13 +2,13 @@ import { ApiError, getErrorCode, type ApiErrorCode } from './api-error';
 
 export const ERROR_TEXTS: Record<ApiErrorCode, string> = {
   phoneOffline: 'You’re offline. Connect and try again.',
-  serverUnreachable: 'Can’t reach the server. Try again in a moment.',
+  serverUnreachable: 'Can’t reach the server right now.',
   invalidRequest: 'Some details aren’t valid. Check them and try again.',
   requestTooLarge: 'That’s too much to send at once.',
   notFound: 'This is no longer available.',
   rateLimited: 'Too many attempts. Wait a few minutes and try again.',
-  internalError: 'Something went wrong on our side. Try again.',
-  serviceUnavailable: 'The server is busy. Try again in a moment.',
+  internalError: 'Something went wrong on our side.',
+  serviceUnavailable: 'The server is busy right now.',
   sessionInvalid: 'You were signed out. Sign in again to continue.',
   invalidCredentials: 'The e-mail or password isn’t right.',
   wrongPassword: 'That isn’t your current password.',

@@ -49,12 +49,13 @@ export function updateListEntry({ queryClient }: Runtime, detail: MachineDetail)
 }
 
 /** Deletes a machine's cached data. Its open screens show the permission error. */
-export function evictMachine({ queryClient }: Runtime, machineId: string): void {
+export function evictMachine({ queryClient, telemetryByMachineId }: Runtime, machineId: string): void {
   const queryKey = [{ machineId }];
   const error = new ApiError('machineAccessDenied', `machine ${machineId} was evicted`);
   queryClient.setQueryData<Machine[]>(MACHINE_LIST_KEY, (machines) =>
     machines?.filter(({ id }) => id !== machineId),
   );
+  telemetryByMachineId.setState({ ...telemetryByMachineId.getState(), [machineId]: undefined });
   queryClient.removeQueries({ queryKey, type: 'inactive' });
   // Removing an observed query would leave its data on screen.
   for (const query of queryClient.getQueryCache().findAll({ queryKey })) {

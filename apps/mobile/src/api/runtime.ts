@@ -30,7 +30,7 @@ export interface Runtime {
   isLive: Store<boolean>;
   /** The server's clock minus the phone's. */
   clockOffsetMs: Store<number>;
-  telemetryByMachineId: Store<Record<string, TelemetryHistory>>;
+  telemetryByMachineId: Store<Record<string, TelemetryHistory | undefined>>;
   lastCommandUpdate: Store<Command | null>;
   /** The target of a link that was opened without a session. Signing in continues there. */
   pendingTarget: Store<Href | null>;
@@ -61,6 +61,11 @@ export function createRuntime(device: Device): Runtime {
     lastCommandUpdate: createStore<Command | null>(null),
     pendingTarget: createStore<Href | null>(null),
   };
+}
+
+/** Returns the current time on the server's clock, in milliseconds. */
+export function getServerTime({ clockOffsetMs }: Runtime): number {
+  return Date.now() + clockOffsetMs.getState();
 }
 
 export function getToken({ session }: Runtime): string | null {

@@ -15,6 +15,8 @@ export async function restoreSession({ device, queryClient, session }: Runtime):
 }
 
 export async function beginSession({ device, session }: Runtime, newSession: Session): Promise<void> {
+  // A sign-out that the system interrupted, or a restored backup, leaves the data of the previous account.
+  await Promise.all([deleteCache(device.storage), device.files.deleteAllFiles()]);
   await Promise.all([saveSession(device, newSession), cancelPushUnregistration(device)]);
   session.setState({ status: 'signedIn', ...newSession });
 }

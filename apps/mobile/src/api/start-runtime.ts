@@ -1,6 +1,7 @@
 import type { Unsubscribe } from '../device/device';
 import { startCachePersistence } from './cache-persistence';
 import { openLiveConnection } from './live-connection';
+import { startMidnightRefresh } from './midnight-refresh';
 import { runPendingPushUnregistration } from './push-unregistration';
 import type { Runtime } from './runtime';
 import { restoreSession } from './session';
@@ -48,6 +49,7 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
     runWhile([session, connection, isForeground], getLiveToken, (token) =>
       openLiveConnection(runtime, token),
     ),
+    runWhile([session, connection, isForeground], getLiveToken, () => startMidnightRefresh(runtime)),
     runWhile(
       [session, connection, isForeground],
       () => (connection.getState() === 'serverUnreachable' ? getLiveToken() : null),

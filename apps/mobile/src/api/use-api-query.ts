@@ -49,6 +49,6 @@ export function useApiListQuery<E extends Endpoint>(
   });
 }
 
-function flattenPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
+export function flattenPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
   return pages.flatMap((page) => page.items);
 }

@@ -63,7 +63,7 @@ export interface Push {
   requestPermission: () => Promise<PermissionStatus>;
   getToken: () => Promise<PushToken>;
   subscribeToTokenChanges: (listener: (token: PushToken) => void) => Unsubscribe;
-  /** Invalidates the token at APNs or FCM. */
+  /** Removes the delivered notifications, and invalidates the token at APNs or FCM. */
   unregister: () => Promise<void>;
   /** Delivers the custom data of each tapped notification once, including the tap that launched the app. */
   subscribeToTaps: (listener: (data: unknown) => void) => Unsubscribe;
@@ -98,6 +98,8 @@ export interface System {
   requestConfirmation: (request: ConfirmationRequest) => Promise<boolean>;
   openSettings: () => Promise<void>;
   openDirections: (destination: MapDestination) => Promise<void>;
+  /** Replaces the default action of Android's back button and back gesture with `listener`. */
+  subscribeToBackButton: (listener: () => void) => Unsubscribe;
   hideSplashScreen: () => void;
   createUuid: () => string;
 }

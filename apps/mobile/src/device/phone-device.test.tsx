@@ -37,6 +37,16 @@ describe('connectivity', () => {
     expect(listener).toHaveBeenCalledWith(isOnline);
   });
 
+  test('rereads the network state on return to the foreground', () => {
+    phoneConnectivity.subscribeToNetwork(jest.fn());
+    const [, emitAppState] = jest.mocked(AppState.addEventListener).mock.calls[0]!;
+    emitAppState('background');
+
+    emitAppState('active');
+
+    expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+  });
+
   test('ignores the inactive state under a system dialog', () => {
     const listener = jest.fn();
     phoneConnectivity.subscribeToForeground(listener);

@@ -14,6 +14,8 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
 }));
 
 const notifications = jest.mocked(Notifications);
@@ -90,4 +92,12 @@ test('clears a delivered tap, so that the next subscriber does not receive it', 
   createPhonePush().subscribeToTaps(jest.fn());
 
   expect(notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+});
+
+test('removes the delivered notifications even if unregistering fails', async () => {
+  notifications.unregisterForNotificationsAsync.mockRejectedValue(new Error('network is unavailable'));
+
+  await expect(createPhonePush().unregister()).rejects.toThrow('network is unavailable');
+
+  expect(notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });

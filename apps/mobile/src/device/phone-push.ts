@@ -22,7 +22,7 @@ export function createPhonePush(): Push {
     requestPermission,
     getToken,
     subscribeToTokenChanges,
-    unregister: Notifications.unregisterForNotificationsAsync,
+    unregister,
     subscribeToTaps,
   };
 }
@@ -67,6 +67,12 @@ function subscribeToTokenChanges(listener: (token: PushToken) => void): Unsubscr
     listener(pushToken);
   });
   return () => subscription.remove();
+}
+
+async function unregister(): Promise<void> {
+  // This needs no network, so it comes first. The next user of the phone must not read the notifications.
+  await Notifications.dismissAllNotificationsAsync();
+  await Notifications.unregisterForNotificationsAsync();
 }
 
 function subscribeToTaps(listener: (data: unknown) => void): Unsubscribe {

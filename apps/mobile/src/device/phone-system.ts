@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import * as SplashScreen from 'expo-splash-screen';
-import { Alert, Linking, Platform } from 'react-native';
+import { Alert, BackHandler, Linking, Platform } from 'react-native';
 import type { ConfirmationRequest, MapDestination, System } from './device';
 
 function requestConfirmation(request: ConfirmationRequest): Promise<boolean> {
@@ -37,6 +37,13 @@ export const phoneSystem: System = {
   openSettings: () => Linking.openSettings(),
   async openDirections(destination) {
     await Linking.openURL(getDirectionsUrl(destination));
+  },
+  subscribeToBackButton(listener) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      listener();
+      return true;
+    });
+    return () => subscription.remove();
   },
   hideSplashScreen: SplashScreen.hide,
   createUuid: randomUUID,

@@ -36,6 +36,11 @@ export function getSiteClock(time: string, utcOffsetMinutes: number): Dayjs {
   return getWallClock(new Date(Date.parse(time) + utcOffsetMinutes * MINUTE_MS).toISOString());
 }
 
+/** Returns the calendar day of a site at `nowMs`, `YYYY-MM-DD`. */
+export function getSiteToday(nowMs: number, utcOffsetMinutes: number): string {
+  return getSiteClock(new Date(nowMs).toISOString(), utcOffsetMinutes).format('YYYY-MM-DD');
+}
+
 /** Returns `8 Jan, 21:14` for a time that carries the site's offset. */
 export function formatSiteTime(siteTime: string): string {
   return getWallClock(siteTime).format('D MMM, HH:mm');

@@ -2,11 +2,13 @@ import { useRouter } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { getErrorCode } from '../api/api-error';
 import { getErrorText } from '../api/error-texts';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
+import { useGoBack } from '../ui/use-go-back';
 
 interface LoadErrorProps {
   error: Error;
@@ -17,11 +19,19 @@ interface LoadErrorProps {
 /** The body of a screen whose data failed to load and is not in the cache. */
 export function LoadError({ error, isRetrying, onRetry }: LoadErrorProps): ReactElement {
   const router = useRouter();
+  const goBack = useGoBack();
   const code = getErrorCode(error);
   if (code === 'machineAccessDenied' || code === 'roleNotAllowed') {
     return (
       <EmptyState icon={Lock} tone="neutral" title="No access" message={getErrorText(error)}>
         <Button label="Go to my machines" variant="secondary" onPress={() => router.dismissTo('/')} />
+      </EmptyState>
+    );
+  }
+  if (code === 'notFound') {
+    return (
+      <EmptyState icon={SearchX} tone="neutral" title="Not found" message={getErrorText(error)}>
+        <Button label="Go back" variant="secondary" onPress={goBack} />
       </EmptyState>
     );
   }

@@ -1,11 +1,10 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getErrorText } from '../api/error-texts';
 import { ListContent, type ListContentProps } from '../ui/list-content';
-import { Notice } from '../ui/notice';
 import { SkeletonRows } from '../ui/skeleton';
 import { SPACING } from '../ui/tokens';
+import { LoadErrorNotice } from './load-error-notice';
 
 interface PagedListProps<Row> extends ListContentProps<Row> {
   query: UseInfiniteQueryResult;
@@ -20,12 +19,7 @@ export function PagedList<Row>({ query, ...listProps }: PagedListProps<Row>): Re
   const footer = (
     <View style={{ marginTop: SPACING.md }}>
       {query.error && !query.isFetching ? (
-        <Notice
-          tone="neutral"
-          title="Older entries didn’t load"
-          message={getErrorText(query.error)}
-          action={{ label: 'Try again', onPress: loadNextPage }}
-        />
+        <LoadErrorNotice subject="Older entries" error={query.error} onRetry={loadNextPage} />
       ) : (
         <SkeletonRows rowCount={1} />
       )}

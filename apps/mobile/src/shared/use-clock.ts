@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import { getServerTime } from '../api/runtime';
 import { useRuntime } from '../api/runtime-context';
 import type { Unsubscribe } from '../device/device';
 
@@ -14,6 +15,6 @@ function subscribeToSeconds(listener: () => void): Unsubscribe {
 export function useClock<Value extends string | number | boolean | null>(
   select: (nowMs: number) => Value,
 ): Value {
-  const { clockOffsetMs } = useRuntime();
-  return useSyncExternalStore(subscribeToSeconds, () => select(Date.now() + clockOffsetMs.getState()));
+  const runtime = useRuntime();
+  return useSyncExternalStore(subscribeToSeconds, () => select(getServerTime(runtime)));
 }

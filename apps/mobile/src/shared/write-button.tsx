@@ -1,8 +1,7 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useConnectionStatus } from '../api/runtime-context';
 import { Button, type ButtonProps } from '../ui/button';
-import { useShowToast } from '../ui/toast';
+import { useExplainOffline } from './use-explain-offline';
 
 interface WriteButtonProps extends ButtonProps {
   /** Completes "Connect to …", such as `add a machine`. */
@@ -12,11 +11,12 @@ interface WriteButtonProps extends ButtonProps {
 /** A button that leads to a write. While the phone is offline it is dimmed and explains why. */
 export function WriteButton({ purpose, onPress, ...buttonProps }: WriteButtonProps): ReactElement {
   const isOffline = useConnectionStatus() === 'phoneOffline';
-  const showToast = useShowToast();
-
-  function explainRefusal(): void {
-    showToast({ icon: CloudOff, message: `You’re offline. Connect to ${purpose}.` });
-  }
-
-  return <Button isDimmed={isOffline} onPress={isOffline ? explainRefusal : onPress} {...buttonProps} />;
+  const explainOffline = useExplainOffline();
+  return (
+    <Button
+      isDimmed={isOffline}
+      onPress={isOffline ? () => explainOffline(purpose) : onPress}
+      {...buttonProps}
+    />
+  );
 }

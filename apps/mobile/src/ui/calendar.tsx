@@ -2,20 +2,28 @@ import dayjs from 'dayjs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
-import DateTimePicker, { type DatePickerBaseProps, type DateType } from 'react-native-ui-datepicker';
+import DateTimePicker, {
+  type CalendarDay,
+  type DatePickerBaseProps,
+  type DateType,
+} from 'react-native-ui-datepicker';
 import { Card } from './card';
 import type { Colors } from './colors';
 import { Icon } from './icon';
+import { Text } from './text';
 import { useColors } from './theme';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from './tokens';
 import { FONT_FAMILIES, TEXT_VARIANTS } from './typography';
 
 const MONDAY_INDEX = 1;
 const WEEKDAYS_HEIGHT = 24;
-const WEEK_HEIGHT = 44;
 const MAX_WEEK_COUNT = 6;
 
-const NAVIGATION_ICONS = {
+/** A day's cell has a fixed size, which larger digits would overflow. */
+const MAX_DAY_FONT_SCALE = 1.5;
+
+const COMPONENTS = {
+  Day: renderDay,
   IconPrev: <Icon icon={ChevronLeft} color="accent" size={22} />,
   IconNext: <Icon icon={ChevronRight} color="accent" size={22} />,
 };
@@ -64,6 +72,19 @@ export function RangeCalendar({ value, maxDay, onChange }: CalendarProps<Calenda
   );
 }
 
+function renderDay({ text, isSelected, inMiddle }: CalendarDay): ReactElement {
+  const isFilled = isSelected && !inMiddle;
+  return (
+    <Text
+      weight={isFilled ? 'semibold' : 'medium'}
+      color={isFilled ? 'onAccent' : 'text'}
+      maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+    >
+      {text}
+    </Text>
+  );
+}
+
 /** The picker reports a day as a time on the phone's clock. */
 function toDay(date: DateType): string | undefined {
   return date ? dayjs(date).format('YYYY-MM-DD') : undefined;
@@ -92,8 +113,8 @@ function getPickerProps(colors: Colors, maxDay: string): Omit<DatePickerBaseProp
     maxDate: maxDay,
     firstDayOfWeek: MONDAY_INDEX,
     weekdaysHeight: WEEKDAYS_HEIGHT,
-    containerHeight: WEEKDAYS_HEIGHT + MAX_WEEK_COUNT * WEEK_HEIGHT,
-    components: NAVIGATION_ICONS,
+    containerHeight: WEEKDAYS_HEIGHT + MAX_WEEK_COUNT * MIN_TARGET_SIZE,
+    components: COMPONENTS,
     styles: {
       header: { marginVertical: -SPACING.sm },
       button_prev: { ...target, minWidth: MIN_TARGET_SIZE },
@@ -103,19 +124,16 @@ function getPickerProps(colors: Colors, maxDay: string): Omit<DatePickerBaseProp
       month_selector_label: strongLabel,
       year_selector_label: strongLabel,
       weekday_label: { ...label, color: colors.textMuted, fontSize: TEXT_VARIANTS.caption.fontSize },
-      day_label: label,
       month_label: label,
       year_label: label,
       disabled: { opacity: 0.35 },
       selected: selectedCell,
       selected_month: selectedCell,
       selected_year: selectedCell,
-      selected_label: selectedLabel,
       selected_month_label: selectedLabel,
       selected_year_label: selectedLabel,
       range_fill: { backgroundColor: colors.accentSoft },
       range_middle: { backgroundColor: 'transparent' },
-      range_middle_label: label,
     },
   };
 }

@@ -7,6 +7,7 @@ import { Text } from './text';
 import { useColors } from './theme';
 import { RADIUS, SPACING } from './tokens';
 import { FONT_FAMILIES, TEXT_VARIANTS } from './typography';
+import { useAnnouncement } from './use-announcement';
 
 export interface FieldProps {
   label?: string;
@@ -16,6 +17,7 @@ export interface FieldProps {
 
 /** The label above a control, and its error or hint below. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error);
   return (
     <Column gap="sm">
       {label !== undefined && (

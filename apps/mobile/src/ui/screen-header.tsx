@@ -5,19 +5,21 @@ import { Column, Row } from './flex';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { BUTTON_HEIGHT, SPACING } from './tokens';
+import { useBackButton } from './use-back-button';
 import { useGoBack } from './use-go-back';
 
 interface ScreenHeaderProps {
   title: string;
   subtitle?: ReactNode;
   trailing?: ReactNode;
-  /** Replaces the default navigation, for a screen with several steps. */
+  /** Replaces the default navigation, also of Android's back button, for a screen with several steps. */
   onBack?: () => void;
 }
 
 /** The header of a pushed screen. */
 export function ScreenHeader({ title, subtitle, trailing, onBack }: ScreenHeaderProps): ReactElement {
   const goBack = useGoBack();
+  useBackButton(onBack);
   return (
     <Row gap="xs" style={styles.header}>
       <IconButton icon={ChevronLeft} label="Back" onPress={onBack ?? goBack} />

@@ -1,6 +1,7 @@
 import { BottomSheet } from '@expo/ui/community/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './flex';
@@ -15,22 +16,37 @@ const MAX_HEIGHT_FRACTION = 0.85;
 
 interface SheetProps {
   isOpen: boolean;
-  /** Called when the user dismisses the sheet, and again harmlessly after `isOpen` turns false. */
+  /** Called after every dismissal: by the user, by `isOpen`, or by a navigation to another screen. */
   onClose: () => void;
   children: ReactNode;
 }
 
-/** The system's bottom sheet, as high as its content. Its child is a `SheetContent`. */
+/** The system's bottom sheet, as high as its content. Its child is a `SheetContent`, mounted per opening. */
 export function Sheet({ isOpen, onClose, children }: SheetProps): ReactElement {
   const colors = useColors();
+  // A native sheet has its own window, so it would stay above a screen that a push tap opens.
+  const isPresented = useIsFocused() && isOpen;
+  // iOS keeps the children of a dismissed sheet mounted. They are needed until its transition ends.
+  const [isContentMounted, setIsContentMounted] = useState(false);
+  if (isPresented && !isContentMounted) setIsContentMounted(true);
+
+  useEffect(() => {
+    if (isPresented) Keyboard.dismiss();
+  }, [isPresented]);
+
+  function handleDismissal(): void {
+    setIsContentMounted(false);
+    onClose();
+  }
+
   return (
     <BottomSheet
-      index={isOpen ? 0 : -1}
-      onClose={onClose}
+      index={isPresented ? 0 : -1}
+      onClose={handleDismissal}
       enablePanDownToClose
       backgroundStyle={[styles.background, { backgroundColor: colors.background }]}
     >
-      {children}
+      {isContentMounted && children}
     </BottomSheet>
   );
 }

@@ -6,6 +6,9 @@ import { useColors } from './theme';
 import { MIN_TARGET_SIZE, SPACING } from './tokens';
 import { Touchable } from './touchable';
 
+/** A shorter scroll would only move the first tab against the edge of the screen. */
+const MIN_SCROLL_OFFSET = 48;
+
 interface TabStripProps {
   tabs: { key: string; label: string; badgeCount?: number }[];
   selectedKey: string | undefined;
@@ -22,7 +25,8 @@ export function TabStrip({ tabs, selectedKey, onSelect }: TabStripProps): ReactE
 
   useEffect(() => {
     if (selectedCenter === undefined) return;
-    scrollViewRef.current?.scrollTo({ x: Math.max(selectedCenter - windowWidth / 2, 0) });
+    const centeringOffset = selectedCenter - windowWidth / 2;
+    scrollViewRef.current?.scrollTo({ x: centeringOffset < MIN_SCROLL_OFFSET ? 0 : centeringOffset });
   }, [selectedCenter, windowWidth]);
 
   return (

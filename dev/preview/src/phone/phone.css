@@ -141,3 +141,8 @@ body > div[style*='safe-area-inset-top'] {
     color: #fff;
   }
 }
+
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

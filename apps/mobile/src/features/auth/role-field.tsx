@@ -1,15 +1,11 @@
 import type { Role } from '@dishwasher/domain/accounts/account-schemas';
-import ChefHat from 'lucide-react-native/icons/chef-hat';
-import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
+import { ROLE_APPEARANCES } from '../../shared/role-appearance';
 import { ChoiceCard } from '../../ui/choice-row';
 import { Field } from '../../ui/field';
 import { Column } from '../../ui/flex';
 
-const ROLE_OPTIONS = [
-  { role: 'manager', icon: ChefHat, title: 'Kitchen Manager', subtitle: 'I run a kitchen and its machines' },
-  { role: 'service', icon: Wrench, title: 'Service User', subtitle: 'I’m a certified technician' },
-] as const;
+const ROLES: Role[] = ['manager', 'service'];
 
 export function RoleField({
   value,
@@ -21,8 +17,15 @@ export function RoleField({
   return (
     <Field label="Your role" hint="The role can’t be changed later.">
       <Column role="radiogroup" aria-label="Your role" gap="sm">
-        {ROLE_OPTIONS.map(({ role, ...option }) => (
-          <ChoiceCard key={role} isSelected={role === value} onPress={() => onChange(role)} {...option} />
+        {ROLES.map((role) => (
+          <ChoiceCard
+            key={role}
+            icon={ROLE_APPEARANCES[role].icon}
+            title={ROLE_APPEARANCES[role].label}
+            subtitle={ROLE_APPEARANCES[role].description}
+            isSelected={role === value}
+            onPress={() => onChange(role)}
+          />
         ))}
       </Column>
     </Field>

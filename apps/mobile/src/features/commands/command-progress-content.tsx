@@ -16,7 +16,13 @@ import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/use-announcement';
-import { describeFailure, getCommandSteps, type CommandStep } from './command-steps';
+import {
+  describeFailure,
+  getCommandSteps,
+  getCommandTitle,
+  type CommandStep,
+  type CommandTitles,
+} from './command-steps';
 import type { CommandProgress } from './use-command-flow';
 
 const STEP_ICON_SIZE = 36;
@@ -26,12 +32,6 @@ const STEP_ICONS = {
   done: { icon: Check, tone: 'success' },
   failed: { icon: X, tone: 'critical' },
 } as const;
-
-export interface CommandTitles {
-  progress: string;
-  success: string;
-  failure: string;
-}
 
 interface CommandProgressContentProps {
   progress: CommandProgress;
@@ -48,12 +48,11 @@ export function CommandProgressContent({
   onClose,
 }: CommandProgressContentProps): ReactElement {
   const { stage, command, isFinished } = progress;
-  const resultTitle = stage === 'accepted' ? titles.success : titles.failure;
   const failureText = describeFailure(progress);
   useAnnouncement(stage === 'accepted' ? titles.success : null);
   return (
     <SheetContent
-      title={isFinished ? resultTitle : titles.progress}
+      title={getCommandTitle(progress, titles)}
       subtitle={subtitle}
       footer={
         <Button

@@ -10,10 +10,30 @@ export interface CommandStep {
   detail: string | null;
 }
 
+export interface CommandTitles {
+  progress: string;
+  success: string;
+  /** The machine has certainly not acted. */
+  refusal: string;
+  /** The machine may have acted. */
+  unconfirmed: string;
+}
+
 const CHECK_MACHINE_TEXT = 'Check the machine before you try again: it may have acted.';
 
 function createDoneStep(title: string, time: string): CommandStep {
   return { state: 'done', title, detail: dayjs(time).format('HH:mm:ss') };
+}
+
+export function getCommandTitle(
+  { stage, isFinished, error }: CommandProgress,
+  titles: CommandTitles,
+): string {
+  if (!isFinished) return titles.progress;
+  if (stage === 'accepted') return titles.success;
+  // After notFound the request may still be in transit.
+  const isRefusedByServer = error !== null && getErrorCode(error) !== 'notFound';
+  return stage === 'rejected' || isRefusedByServer ? titles.refusal : titles.unconfirmed;
 }
 
 /** Returns the three steps of a command: the server, the delivery and the machine's answer. */

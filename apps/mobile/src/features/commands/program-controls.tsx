@@ -5,12 +5,12 @@ import { useEffect, useState, type ReactElement } from 'react';
 import type { CachedMachine } from '../../api/machine-cache';
 import { useConnectionStatus } from '../../api/runtime-context';
 import { useDevice } from '../../device/device-context';
-import { joinParts } from '../../format/numbers';
 import { WriteButton } from '../../shared/write-button';
 import { ActionBar } from '../../ui/action-bar';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/flex';
 import { Sheet } from '../../ui/sheet';
+import { formatMachineName } from '../machines/machine-name';
 import { CommandProgressContent } from './command-progress-content';
 import { ProgramPicker } from './program-picker';
 import { getProgramTitles, getStartBlockedText } from './program-texts';
@@ -25,7 +25,7 @@ export function ProgramControls({ machine }: { machine: CachedMachine }): ReactE
   const { progress, sendCommand, reset } = useCommandFlow(machine.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const blockedText = getStartBlockedText(machine, useConnectionStatus());
-  const subtitle = joinParts(machine.nickname, machine.siteName);
+  const subtitle = formatMachineName(machine);
   const isAccepted = progress?.stage === 'accepted';
 
   useEffect(() => {
@@ -88,7 +88,7 @@ export function ProgramControls({ machine }: { machine: CachedMachine }): ReactE
         {progress ? (
           <CommandProgressContent
             progress={progress}
-            titles={getProgramTitles(progress, machine.programs)}
+            titles={getProgramTitles(progress.action, machine.programs)}
             subtitle={subtitle}
             onClose={() => setIsSheetOpen(false)}
           />

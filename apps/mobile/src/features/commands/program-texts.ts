@@ -1,11 +1,11 @@
 import { getStartBlockReason } from '@dishwasher/domain/commands/command-rules';
+import type { CommandAction } from '@dishwasher/domain/commands/command-schemas';
 import { isCycleRunning } from '@dishwasher/domain/machines/machine-rules';
 import type { Program } from '@dishwasher/domain/machines/machine-schemas';
 import { ERROR_TEXTS } from '../../api/error-texts';
 import type { CachedMachine } from '../../api/machine-cache';
 import type { ConnectionStatus } from '../../api/runtime';
-import type { CommandTitles } from './command-progress-content';
-import type { CommandProgress } from './use-command-flow';
+import type { CommandTitles } from './command-steps';
 
 /** Returns why a program cannot start, as the caption of the disabled button, or null. */
 export function getStartBlockedText(
@@ -21,17 +21,20 @@ export function getStartBlockedText(
   return machine.programs.length === 0 ? 'The machine hasn’t sent its programs' : null;
 }
 
-export function getProgramTitles(
-  { action, stage, error }: CommandProgress,
-  programs: Program[],
-): CommandTitles {
-  // Without a refusal the machine may have acted, so the title must not claim that it did not.
-  const isRefused = stage === 'rejected' || error !== null;
+export function getProgramTitles(action: CommandAction, programs: Program[]): CommandTitles {
   if (action.type !== 'startProgram') {
-    const failure = isRefused ? 'The program didn’t stop' : 'Stop not confirmed';
-    return { progress: 'Stopping the program', success: 'Program stopped', failure };
+    return {
+      progress: 'Stopping the program',
+      success: 'Program stopped',
+      refusal: 'The program didn’t stop',
+      unconfirmed: 'Stop not confirmed',
+    };
   }
   const name = programs.find(({ id }) => id === action.payload.programId)?.name ?? 'Program';
-  const failure = isRefused ? `${name} didn’t start` : 'Start not confirmed';
-  return { progress: `Starting ${name}`, success: `${name} started`, failure };
+  return {
+    progress: `Starting ${name}`,
+    success: `${name} started`,
+    refusal: `${name} didn’t start`,
+    unconfirmed: 'Start not confirmed',
+  };
 }

@@ -5,6 +5,7 @@ import { createDownloadManager } from './download-manager';
 const REQUEST = { url: 'https://api.example.com/file', headers: {} };
 const DOCUMENT = {
   id: 'new',
+  model: 'H-500',
   title: 'Manual',
   version: '2',
   supersededVersions: [{ id: 'old', version: '1' }],
@@ -39,23 +40,23 @@ test('reports the received bytes', () => {
 });
 
 test('replaces the older version after a complete download', async () => {
-  const { manager, downloads } = createContext(['Manual-1-old.pdf']);
+  const { manager, downloads } = createContext(['H-500_Manual-1-old.pdf']);
   const outcome = manager.downloadDocument(DOCUMENT, REQUEST);
 
   downloads[0]?.complete();
 
   expect(await outcome).toBe('completed');
-  expect(manager.fileNames.getState()).toEqual(['Manual-2-new.pdf']);
+  expect(manager.fileNames.getState()).toEqual(['H-500_Manual-2-new.pdf']);
 });
 
 test('keeps the older version after a failed download', async () => {
-  const { manager, downloads, fileNames } = createContext(['Manual-1-old.pdf']);
+  const { manager, downloads, fileNames } = createContext(['H-500_Manual-1-old.pdf']);
   const outcome = manager.downloadDocument(DOCUMENT, REQUEST);
 
   downloads[0]?.fail();
 
   expect(await outcome).toBe('failed');
-  expect([...fileNames]).toEqual(['Manual-1-old.pdf']);
+  expect([...fileNames]).toEqual(['H-500_Manual-1-old.pdf']);
 });
 
 test('does not report a cancellation as a failure', async () => {
@@ -89,7 +90,11 @@ test('cancels every running download', async () => {
 });
 
 test('removes every version of a document and no other file', async () => {
-  const { manager } = createContext(['Manual-1-old.pdf', 'Manual-2-new.pdf', 'Guide-1-other.pdf']);
+  const { manager } = createContext([
+    'H-500_Manual-1-old.pdf',
+    'H-500_Manual-2-new.pdf',
+    'Guide-1-other.pdf',
+  ]);
 
   await manager.removeDocument(DOCUMENT);
 

@@ -1,6 +1,7 @@
 import type { Document } from '@dishwasher/domain/documents/document-schemas';
 import { createStore, type Store } from '../../api/store';
 import type { Files } from '../../device/device';
+import { isFileOfMachine, type FileOwner } from '../../shared/file-names';
 import { getFileName, listDownloadedVersions } from './document-files';
 
 export type Transfer = { status: 'downloading'; receivedByteCount: number } | { status: 'failed' };
@@ -9,6 +10,8 @@ export interface DownloadManager {
   fileNames: Store<string[]>;
   transfersByDocumentId: Store<Record<string, Transfer | undefined>>;
   loadFileNames: () => Promise<void>;
+  /** Deletes every export and document that belongs to none of `machines`. */
+  deleteInaccessibleFiles: (machines: FileOwner[]) => Promise<void>;
   /** Never rejects. Older versions are deleted only after the new one is complete. */
   downloadDocument: (
     document: Document,
@@ -43,6 +46,12 @@ export function createDownloadManager(files: Files): DownloadManager {
     fileNames,
     transfersByDocumentId,
     loadFileNames,
+    async deleteInaccessibleFiles(machines) {
+      for (const fileName of await files.listFileNames()) {
+        if (!machines.some((machine) => isFileOfMachine(fileName, machine))) await files.deleteFile(fileName);
+      }
+      await loadFileNames();
+    },
     async downloadDocument(document, request) {
       const fileName = getFileName(document);
       const controller = new AbortController();

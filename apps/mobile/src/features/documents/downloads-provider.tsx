@@ -1,4 +1,5 @@
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useMachinesQuery } from '../../api/machine-queries';
 import { useDevice } from '../../device/device-context';
 import { createDownloadManager, type DownloadManager } from './download-manager';
 
@@ -10,13 +11,21 @@ export function useDownloadManager(): DownloadManager {
   return manager;
 }
 
-/** A download outlives its screen but not its session, whose end deletes the files. */
+/** A download outlives its screen but not its session. A file is kept only while its machine is listed. */
 export function DownloadsProvider({ children }: { children: ReactNode }): ReactElement {
   const { files } = useDevice();
   const [manager] = useState(() => createDownloadManager(files));
+  const { data: machines } = useMachinesQuery((listedMachines) =>
+    listedMachines.map(({ serial, model }) => ({ serial, model })),
+  );
+
   useEffect(() => {
     void manager.loadFileNames();
     return manager.cancelAllDownloads;
   }, [manager]);
+  useEffect(() => {
+    if (machines !== undefined) void manager.deleteInaccessibleFiles(machines);
+  }, [machines, manager]);
+
   return <DownloadManagerContext value={manager}>{children}</DownloadManagerContext>;
 }

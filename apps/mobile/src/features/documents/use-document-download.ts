@@ -1,12 +1,12 @@
 import { documentEndpoints } from '@dishwasher/domain/documents/document-endpoints';
 import type { Document } from '@dishwasher/domain/documents/document-schemas';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { buildDownloadRequest } from '../../api/api-client';
 import { useRuntime } from '../../api/runtime-context';
 import { useStore } from '../../api/store';
+import { useExplainOffline } from '../../shared/use-explain-offline';
 import { useShowToast } from '../../ui/toast';
 import { listDownloadedVersions, type DownloadedVersion } from './document-files';
 import { getDocumentTitle } from './document-title';
@@ -27,15 +27,14 @@ export function useDocumentDownload(machineId: string, document: Document): Docu
   const runtime = useRuntime();
   const { files, haptics, system } = runtime.device;
   const showToast = useShowToast();
+  const explainOffline = useExplainOffline();
   const manager = useDownloadManager();
   const { subscribe, getState: getTransfers } = manager.transfersByDocumentId;
   const transfer = useSyncExternalStore(subscribe, () => getTransfers()[document.id]);
   const [downloaded] = listDownloadedVersions(document, useStore(manager.fileNames));
 
   async function startDownload(): Promise<void> {
-    if (runtime.connection.getState() === 'phoneOffline') {
-      return showToast({ icon: CloudOff, message: 'You’re offline. Connect to download.' });
-    }
+    if (runtime.connection.getState() === 'phoneOffline') return explainOffline('download');
     const params = { machineId, documentId: document.id };
     const request = buildDownloadRequest(runtime, documentEndpoints.downloadDocument, { params });
     const outcome = await manager.downloadDocument(document, request);

@@ -2,12 +2,12 @@ import type { CorrectiveAction } from '@dishwasher/domain/haccp/cycle-schemas';
 import { CORRECTIVE_ACTION_LABELS } from '@dishwasher/domain/haccp/haccp-labels';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactElement } from 'react';
+import { formatAuthorAndTime } from '../../format/authors';
 import { Column, Row } from '../../ui/flex';
 import { IconTile } from '../../ui/icon-tile';
 import { ListGroup } from '../../ui/list-group';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
-import { formatAuthorAndTime } from './author-text';
 
 export function CorrectiveActionList({ actions }: { actions: CorrectiveAction[] }): ReactElement {
   return (

@@ -40,7 +40,7 @@ export function CorrectiveActionScreen(): ReactElement {
     onSuccess: () => closeForm('Added to the HACCP log.'),
   });
 
-  const submit = handleSubmit((body) => mutation.mutate({ params, body }));
+  const submitForm = handleSubmit((body) => mutation.mutate({ params, body }));
   return (
     <Screen>
       <ScreenHeader
@@ -51,7 +51,7 @@ export function CorrectiveActionScreen(): ReactElement {
         footer={
           <>
             <ErrorNotice error={mutation.error} />
-            <Button label="Add to the log" isLoading={mutation.isPending} onPress={() => void submit()} />
+            <Button label="Add to the log" isLoading={mutation.isPending} onPress={() => void submitForm()} />
           </>
         }
       >

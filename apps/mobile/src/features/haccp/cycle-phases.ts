@@ -12,7 +12,7 @@ import { MISSING_VALUE } from '../../format/numbers';
 export const PHASES = ['wash', 'rinse'] as const;
 export type Phase = (typeof PHASES)[number];
 
-export const PHASE_APPEARANCE = {
+export const PHASE_APPEARANCES = {
   wash: { label: 'Wash', color: 'chartWash' },
   rinse: { label: 'Rinse', color: 'chartRinse' },
 } as const;
@@ -45,7 +45,7 @@ export function getPhaseReading(cycle: JudgedCycle, phase: Phase, unit: Temperat
   const minimum = getDisplayMinimum(minimumC, limitC, unit);
   const deficitText = `${(limit - minimum).toFixed(1)}\u00a0${TEMPERATURE_SYMBOLS[unit]}`;
   const failureText =
-    reason === undefined ? null : `${PHASE_APPEARANCE[phase].label} was ${deficitText} too cold`;
+    reason === undefined ? null : `${PHASE_APPEARANCES[phase].label} was ${deficitText} too cold`;
   return { phase, minimum, minimumText: minimum.toFixed(1), limit, failureText };
 }
 

@@ -19,7 +19,7 @@ import { Touchable } from '../../ui/touchable';
 import {
   describeMinimum,
   getPhaseReading,
-  PHASE_APPEARANCE,
+  PHASE_APPEARANCES,
   PHASES,
   type PhaseReading,
 } from './cycle-phases';
@@ -77,7 +77,7 @@ export function CycleRow({ cycle }: { cycle: Cycle }): ReactElement {
   return (
     <Touchable
       accessibilityHint={readings.map((reading) => describeMinimum(reading, symbol)).join(', ')}
-      onPress={() => router.push(`/machines/${cycle.machineId}/cycles/${cycle.id}`)}
+      onPress={() => router.navigate(`/machines/${cycle.machineId}/cycles/${cycle.id}`)}
       style={styles.row}
     >
       <Row>
@@ -127,7 +127,7 @@ function StackedReadings({ readings }: { readings: PhaseReading[] }): ReactEleme
           color={reading.failureText ? 'critical' : 'text'}
           weight={reading.failureText ? 'bold' : 'regular'}
         >
-          {PHASE_APPEARANCE[reading.phase].label} {formatReading(reading)}
+          {PHASE_APPEARANCES[reading.phase].label} {formatReading(reading)}
         </Text>
       ))}
     </Row>

@@ -77,7 +77,9 @@ export function CycleScreen(): ReactElement {
                   variant={cycle.correctiveActions.length === 0 ? 'primary' : 'secondary'}
                   purpose="record what was done"
                   icon={ClipboardCheck}
-                  onPress={() => router.push(`/machines/${machineId}/cycles/${cycleId}/corrective-action`)}
+                  onPress={() =>
+                    router.navigate(`/machines/${machineId}/cycles/${cycleId}/corrective-action`)
+                  }
                 />
               </ActionBar>
             )}

@@ -10,11 +10,11 @@ import {
 import { callEndpoint } from '../../api/api-client';
 import { getMachineKey, type CachedMachine } from '../../api/machine-cache';
 import { getQueryKey } from '../../api/query-keys';
-import type { Runtime } from '../../api/runtime';
+import { getServerTime, type Runtime } from '../../api/runtime';
 import { useRuntime } from '../../api/runtime-context';
-import { useApiListQuery, useApiQuery } from '../../api/use-api-query';
+import { flattenPages, useApiListQuery, useApiQuery } from '../../api/use-api-query';
+import { getSiteToday } from '../../format/times';
 import { getPeriodRange, type Period } from './periods';
-import { getSiteToday } from './use-site-today';
 
 // The keys of the summary and the list hold the period instead of its days, so that the cached "last 7 days"
 // is still found offline on the next day.
@@ -25,13 +25,11 @@ export interface CycleSummary {
   counts: CycleCounts;
 }
 
-function getCurrentRange(
-  { queryClient, clockOffsetMs }: Runtime,
-  machineId: string,
-  period: Period,
-): DayRange {
-  const offsetMinutes = queryClient.getQueryData<CachedMachine>(getMachineKey(machineId))?.utcOffsetMinutes;
-  return getPeriodRange(period, getSiteToday(Date.now() + clockOffsetMs.getState(), offsetMinutes ?? 0));
+function getCurrentRange(runtime: Runtime, machineId: string, period: Period): DayRange {
+  const offsetMinutes = runtime.queryClient.getQueryData<CachedMachine>(
+    getMachineKey(machineId),
+  )?.utcOffsetMinutes;
+  return getPeriodRange(period, getSiteToday(getServerTime(runtime), offsetMinutes ?? 0));
 }
 
 export function useCycleSummaryQuery(machineId: string, period: Period): UseQueryResult<CycleSummary> {
@@ -69,7 +67,7 @@ export function useCyclesQuery(
       }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: flattenPages,
   });
 }
 

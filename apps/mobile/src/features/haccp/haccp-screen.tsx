@@ -12,12 +12,12 @@ import { SkeletonBlock, SkeletonRows } from '../../ui/skeleton';
 import { useIsCompact } from '../../ui/theme';
 import { Toolbar } from '../../ui/toolbar';
 import { useMachineId } from '../machines/use-machine-id';
+import { useSiteToday } from '../machines/use-site-today';
 import { CycleList } from './cycle-list';
 import { ExportOptions } from './export-options';
 import { useCyclesQuery, useCycleSummaryQuery } from './haccp-queries';
 import { PeriodPicker } from './period-picker';
 import { formatDayRange, getPeriodRange, type Period } from './periods';
-import { useSiteToday } from './use-site-today';
 
 const SKELETON = (
   <>
@@ -26,6 +26,8 @@ const SKELETON = (
     <SkeletonRows rowCount={6} />
   </>
 );
+
+type SheetView = 'period' | 'export';
 
 export function HaccpScreen(): ReactElement {
   const machineId = useMachineId();
@@ -38,23 +40,21 @@ export function HaccpScreen(): ReactElement {
   }));
   const [period, setPeriod] = useState<Period>('last7Days');
   const [isFailedOnly, setIsFailedOnly] = useState(false);
-  const [sheet, setSheet] = useState({ kind: 'period', isOpen: false, openCount: 0 });
+  const [sheetView, setSheetView] = useState<SheetView>('period');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const summaryQuery = useCycleSummaryQuery(machineId, period);
   const cyclesQuery = useCyclesQuery(machineId, period, isFailedOnly);
   const range = summaryQuery.data?.range ?? getPeriodRange(period, today);
   const rangeText = formatDayRange(range, today);
 
-  function openSheet(kind: 'period' | 'export'): void {
-    setSheet({ kind, isOpen: true, openCount: sheet.openCount + 1 });
-  }
-
-  function closeSheet(): void {
-    setSheet((currentSheet) => ({ ...currentSheet, isOpen: false }));
+  function openSheet(view: SheetView): void {
+    setSheetView(view);
+    setIsSheetOpen(true);
   }
 
   function selectPeriod(selectedPeriod: Period): void {
     setPeriod(selectedPeriod);
-    closeSheet();
+    setIsSheetOpen(false);
   }
 
   return (
@@ -91,14 +91,13 @@ export function HaccpScreen(): ReactElement {
           />
         )}
       </QueryView>
-      <Sheet isOpen={sheet.isOpen} onClose={closeSheet}>
-        {sheet.kind === 'export' && machine ? (
+      <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+        {sheetView === 'export' && machine ? (
           <SheetContent title="Export records" subtitle={joinParts(machine.nickname, rangeText)}>
-            {/* Remounting on dismissal cancels a running export. */}
-            <ExportOptions key={String(sheet.isOpen)} machine={machine} range={range} />
+            <ExportOptions machine={machine} range={range} />
           </SheetContent>
         ) : (
-          <PeriodPicker key={sheet.openCount} period={period} today={today} onSelect={selectPeriod} />
+          <PeriodPicker period={period} today={today} onSelect={selectPeriod} />
         )}
       </Sheet>
     </>

@@ -4,7 +4,7 @@ import { formatMinutesSeconds } from '../../format/times';
 import { useTemperatureFormat } from '../../format/use-temperature-format';
 import { ChartLabel } from '../../ui/chart-label';
 import { useColors } from '../../ui/theme';
-import { PHASE_APPEARANCE } from './cycle-phases';
+import { PHASE_APPEARANCES } from './cycle-phases';
 import type { TemperaturePlot } from './temperature-plot';
 
 export const PLOT_TOP = 18;
@@ -111,7 +111,7 @@ function ValueLines({ plot: { curves, valueRange }, scale }: PlotLayerProps): Re
             x2={plotWidth}
             y1={getY(limit)}
             y2={getY(limit)}
-            stroke={colors[PHASE_APPEARANCE[phase].color]}
+            stroke={colors[PHASE_APPEARANCES[phase].color]}
             strokeDasharray="3 4"
           />
           {isClearOfLimits(limit, curves.slice(index + 1)) && (

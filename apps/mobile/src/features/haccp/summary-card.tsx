@@ -75,7 +75,7 @@ function ThresholdsLink({ machineId }: { machineId: string }): ReactElement {
   const { formatTemperature } = useTemperatureFormat();
   const { data: thresholds } = useMachineQuery(machineId, (machine) => machine.thresholds);
   return (
-    <Touchable onPress={() => router.push(`/machines/${machineId}/thresholds`)} style={styles.link}>
+    <Touchable onPress={() => router.navigate(`/machines/${machineId}/thresholds`)} style={styles.link}>
       <Text variant="secondary" color="textMuted">
         {thresholds
           ? `Limits: wash ${formatTemperature(thresholds.minWashTempC)}, rinse ${formatTemperature(thresholds.minRinseTempC)}`

@@ -8,7 +8,7 @@ import { Row } from '../../ui/flex';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
-import { describeMinimum, PHASE_APPEARANCE, PHASES } from './cycle-phases';
+import { describeMinimum, PHASE_APPEARANCES, PHASES } from './cycle-phases';
 import { TemperatureChart } from './temperature-chart';
 import { buildTemperaturePlot, type TemperaturePlot } from './temperature-plot';
 
@@ -39,14 +39,14 @@ export function TemperatureCard({ cycle }: { cycle: CycleDetail }): ReactElement
         <Row gap="md">
           {PHASES.map((phase) => (
             <Row key={phase} gap="xs">
-              <View style={[styles.swatch, { backgroundColor: colors[PHASE_APPEARANCE[phase].color] }]} />
+              <View style={[styles.swatch, { backgroundColor: colors[PHASE_APPEARANCES[phase].color] }]} />
               {cursorSample ? (
                 <Text variant="secondary" weight="semibold" isTabular>
                   {formatReading(cursorSample[phase])} {symbol}
                 </Text>
               ) : (
                 <Text variant="caption" color="textMuted">
-                  {PHASE_APPEARANCE[phase].label}
+                  {PHASE_APPEARANCES[phase].label}
                 </Text>
               )}
             </Row>

@@ -6,7 +6,7 @@ import Svg from 'react-native-svg';
 import { LineChart } from 'react-native-wagmi-charts';
 import { useColors } from '../../ui/theme';
 import { useCardContentWidth } from '../../ui/use-card-content-width';
-import { PHASE_APPEARANCE } from './cycle-phases';
+import { PHASE_APPEARANCES } from './cycle-phases';
 import { CHART_HEIGHT, FailingPoints, getPlotScale, PLOT_HEIGHT, PLOT_TOP, PlotAxes } from './plot-axes';
 import type { TemperaturePlot } from './temperature-plot';
 
@@ -58,7 +58,7 @@ export const TemperatureChart = memo(function TemperatureChart({
             {curves.map(({ phase }) => (
               <LineChart key={phase} id={phase} shape={curveMonotoneX} {...chartProps}>
                 <LineChart.Path
-                  color={colors[PHASE_APPEARANCE[phase].color]}
+                  color={colors[PHASE_APPEARANCES[phase].color]}
                   width={2.5}
                   pathProps={{ isTransitionEnabled: false }}
                 />

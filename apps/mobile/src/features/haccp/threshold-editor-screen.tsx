@@ -60,13 +60,13 @@ function ThresholdForm({
     }
   }
 
-  const submit = handleSubmit((body) => mutation.mutate({ params: { machineId }, body }));
+  const submitForm = handleSubmit((body) => mutation.mutate({ params: { machineId }, body }));
   return (
     <FormContent
       footer={
         <>
           <ErrorNotice error={mutation.error} />
-          <Button label="Save limits" isLoading={mutation.isPending} onPress={() => void submit()} />
+          <Button label="Save limits" isLoading={mutation.isPending} onPress={() => void submitForm()} />
         </>
       }
     >

@@ -4,9 +4,10 @@ import { useRouter } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import type { ReactElement } from 'react';
-import { getErrorText } from '../../api/error-texts';
 import { useUser } from '../../api/user-context';
+import { formatAuthorAndTime } from '../../format/authors';
 import { useTemperatureFormat } from '../../format/use-temperature-format';
+import { LoadErrorNotice } from '../../shared/load-error-notice';
 import { PagedList } from '../../shared/paged-list';
 import { QueryView } from '../../shared/query-view';
 import { WriteButton } from '../../shared/write-button';
@@ -22,8 +23,7 @@ import { SPACING } from '../../ui/tokens';
 import { MachineScreen } from '../machines/machine-screen';
 import { useMachineId } from '../machines/use-machine-id';
 import { AffectedMachines } from './affected-machines';
-import { formatAuthorAndTime } from './author-text';
-import { PHASE_APPEARANCE, PHASE_FIELDS, PHASES } from './cycle-phases';
+import { PHASE_APPEARANCES, PHASE_FIELDS, PHASES } from './cycle-phases';
 import { useThresholdChangesQuery, useThresholdSettingsQuery } from './haccp-queries';
 
 const SKELETON = (
@@ -68,7 +68,7 @@ export function ThresholdsScreen(): ReactElement {
                   label="Change limits"
                   purpose="change the limits"
                   icon={Pencil}
-                  onPress={() => router.push(`/machines/${machineId}/thresholds/edit`)}
+                  onPress={() => router.navigate(`/machines/${machineId}/thresholds/edit`)}
                 />
               </ActionBar>
             )}
@@ -94,7 +94,7 @@ function CurrentThresholds({
           <MetricCard
             key={phase}
             icon={Thermometer}
-            iconColor={PHASE_APPEARANCE[phase].color}
+            iconColor={PHASE_APPEARANCES[phase].color}
             label={`Min ${phase}`}
             value={String(getDisplayTemperature(settings.thresholds[PHASE_FIELDS[phase]], unit))}
             unit={symbol}
@@ -121,7 +121,7 @@ function ChangeRow({ change }: { change: ThresholdChange }): ReactElement {
         if (text === previousText) return null;
         return (
           <Text key={phase} weight="semibold">
-            {PHASE_APPEARANCE[phase].label} from {previousText} to {text}
+            {PHASE_APPEARANCES[phase].label} from {previousText} to {text}
           </Text>
         );
       })}
@@ -136,15 +136,7 @@ function ChangeRow({ change }: { change: ThresholdChange }): ReactElement {
 function EmptyHistory({ query }: { query: ReturnType<typeof useThresholdChangesQuery> }): ReactElement {
   if (query.isPending) return <SkeletonRows rowCount={1} />;
   if (query.isLoadingError) {
-    const action = { label: 'Try again', onPress: () => void query.refetch() };
-    return (
-      <Notice
-        tone="neutral"
-        title="The history didn’t load"
-        message={getErrorText(query.error)}
-        action={action}
-      />
-    );
+    return <LoadErrorNotice subject="The history" error={query.error} onRetry={() => void query.refetch()} />;
   }
   return <Notice tone="neutral" message="These limits have never been changed." />;
 }

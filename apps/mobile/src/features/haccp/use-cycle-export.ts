@@ -8,8 +8,7 @@ import { getErrorText } from '../../api/error-texts';
 import type { Runtime } from '../../api/runtime';
 import { useRuntime } from '../../api/runtime-context';
 import type { Files } from '../../device/device';
-
-const FILE_NAME_PREFIX = 'HACCP_';
+import { formatExportFileName, isExportFileName } from '../../shared/file-names';
 
 const EXPORT_ENDPOINTS = { pdf: haccpEndpoints.exportCyclesPdf, csv: haccpEndpoints.exportCyclesCsv };
 
@@ -97,12 +96,12 @@ async function downloadExport(
 }
 
 function getFileName({ machine, format, range }: ExportRequest): string {
-  const nameParts = [machine.serial.replace(/[^\w-]/g, '-'), range.from, range.to].filter(Boolean);
-  return `${FILE_NAME_PREFIX}${nameParts.join('_')}.${format}`;
+  const days = [range.from, range.to].filter((day) => day !== undefined);
+  return formatExportFileName(machine.serial, days, format);
 }
 
 /** On Android the receiving app reads a file after the share sheet closes, so it is kept until the next export. */
 async function deleteEarlierExports(files: Files): Promise<void> {
-  const fileNames = (await files.listFileNames()).filter((name) => name.startsWith(FILE_NAME_PREFIX));
+  const fileNames = (await files.listFileNames()).filter(isExportFileName);
   await Promise.all(fileNames.map((name) => files.deleteFile(name)));
 }

@@ -12,7 +12,7 @@ import type { RefreshHandler } from '../../ui/use-scroll-props';
 import { ReceivedInvitations } from '../team/received-invitations';
 import { MachineCard } from './machine-card';
 import { buildListRows, type MachineListRow, type MachineOverview } from './machine-overview';
-import { SummaryCard } from './summary-card';
+import { TodayCard } from './today-card';
 
 const MIN_SEARCHABLE_COUNT = 8;
 
@@ -37,7 +37,7 @@ export function MachineList({ overviews, onRefresh }: MachineListProps): ReactEl
           <ReceivedInvitations />
           <Column gap="md" style={(isOnline || isSearchable) && styles.listHeader}>
             {/* Cached counts may belong to an earlier day. */}
-            {isOnline && <SummaryCard overviews={overviews} />}
+            {isOnline && <TodayCard overviews={overviews} />}
             {isSearchable && (
               <SearchField label="Search by name or site" value={searchText} onChange={setSearchText} />
             )}

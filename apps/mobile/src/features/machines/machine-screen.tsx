@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useMachineQuery } from '../../api/machine-queries';
-import { joinParts } from '../../format/numbers';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
+import { formatMachineName } from './machine-name';
 import { useMachineId } from './use-machine-id';
 
 interface MachineScreenProps {
@@ -13,9 +13,7 @@ interface MachineScreenProps {
 
 /** A screen pushed above a machine's tabs. Its header names the machine. */
 export function MachineScreen({ title, trailing, children }: MachineScreenProps): ReactElement {
-  const { data: subtitle } = useMachineQuery(useMachineId(), ({ nickname, siteName }) =>
-    joinParts(nickname, siteName),
-  );
+  const { data: subtitle } = useMachineQuery(useMachineId(), formatMachineName);
   return (
     <Screen>
       <ScreenHeader title={title} subtitle={subtitle} trailing={trailing} />

@@ -7,7 +7,7 @@ import { Screen } from '../../ui/screen';
 import { TabStrip } from '../../ui/tab-strip';
 import { MachineHeader } from './machine-header';
 import { StatusSkeleton } from './status-skeleton';
-import { useMachineId } from './use-machine-id';
+import { MachineIdContext, useMachineId } from './use-machine-id';
 
 /** Each key is a route in `app/(signed-in)/machines/[machineId]/(tabs)`. */
 const MACHINE_TABS = [
@@ -33,24 +33,26 @@ export function MachineTabsLayout(): ReactElement {
       <MachineHeader machineId={machineId} />
       <QueryView query={query} skeleton={<StatusSkeleton />} isBannerHidden>
         {(alarmCount) => (
-          <Tabs
-            backBehavior="none"
-            screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
-            tabBar={({ state }) => (
-              <TabStrip
-                tabs={MACHINE_TABS.map((tab) => ({
-                  ...tab,
-                  badgeCount: tab.key === 'alarms' ? alarmCount : 0,
-                }))}
-                selectedKey={state.routes[state.index]?.name}
-                onSelect={openTab}
-              />
-            )}
-          >
-            {MACHINE_TABS.map(({ key }) => (
-              <Tabs.Screen key={key} name={key} />
-            ))}
-          </Tabs>
+          <MachineIdContext value={machineId}>
+            <Tabs
+              backBehavior="none"
+              screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
+              tabBar={({ state }) => (
+                <TabStrip
+                  tabs={MACHINE_TABS.map((tab) => ({
+                    ...tab,
+                    badgeCount: tab.key === 'alarms' ? alarmCount : 0,
+                  }))}
+                  selectedKey={state.routes[state.index]?.name}
+                  onSelect={openTab}
+                />
+              )}
+            >
+              {MACHINE_TABS.map(({ key }) => (
+                <Tabs.Screen key={key} name={key} />
+              ))}
+            </Tabs>
+          </MachineIdContext>
         )}
       </QueryView>
     </Screen>

@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { formatDay } from '../../format/times';
 import { DayCalendar } from '../../ui/calendar';
 import { SelectField } from '../../ui/select-field';
@@ -17,11 +17,6 @@ interface DateFieldProps {
 export function DateField({ day, today, error, onChange }: DateFieldProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function openCalendar(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   function selectDay(selectedDay: string): void {
     onChange(selectedDay);
     setIsSheetOpen(false);
@@ -34,7 +29,7 @@ export function DateField({ day, today, error, onChange }: DateFieldProps): Reac
         icon={CalendarDays}
         value={formatDay(day, today)}
         error={error}
-        onPress={openCalendar}
+        onPress={() => setIsSheetOpen(true)}
       />
       <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
         <SheetContent title="When was it done?">

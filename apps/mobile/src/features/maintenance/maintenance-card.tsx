@@ -1,6 +1,7 @@
 import type { MaintenanceLog } from '@dishwasher/domain/maintenance/maintenance-schemas';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
+import { formatAuthor } from '../../format/authors';
 import { joinParts } from '../../format/numbers';
 import { formatDay } from '../../format/times';
 import { Card } from '../../ui/card';
@@ -20,7 +21,7 @@ export function MaintenanceCard({ log, today }: { log: MaintenanceLog; today: st
         <Column flex={1}>
           <Text weight="semibold">{title}</Text>
           <Text variant="secondary" color="textMuted">
-            {joinParts(formatDay(log.doneOn, today), log.technicianName ?? 'A former technician')}
+            {joinParts(formatDay(log.doneOn, today), formatAuthor(log.technicianName))}
           </Text>
         </Column>
       </Row>

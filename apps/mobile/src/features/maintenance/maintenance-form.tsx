@@ -10,7 +10,7 @@ import { useCloseForm } from '../../shared/use-close-form';
 import { Button } from '../../ui/button';
 import { FormContent } from '../../ui/form-content';
 import { FormTextField } from '../../ui/form-text-field';
-import { useSiteToday } from '../haccp/use-site-today';
+import { useSiteToday } from '../machines/use-site-today';
 import { DateField } from './date-field';
 import { KindField } from './kind-field';
 import { RelatedAlarmsField } from './related-alarms-field';

@@ -15,7 +15,7 @@ export function MaintenanceLink({ machine }: { machine: Machine }): ReactElement
       title="Maintenance"
       subtitle={describeSchedule(machine.maintenance)}
       subtitleColor={tone === 'accent' ? 'textMuted' : tone}
-      onPress={() => router.push(`/machines/${machine.id}/maintenance`)}
+      onPress={() => router.navigate(`/machines/${machine.id}/maintenance`)}
     />
   );
 }

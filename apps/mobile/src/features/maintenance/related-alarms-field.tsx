@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { getErrorText } from '../../api/error-texts';
+import { LoadErrorNotice } from '../../shared/load-error-notice';
 import { Button } from '../../ui/button';
 import { ChoiceRow } from '../../ui/choice-row';
 import { Field } from '../../ui/field';
 import { ListGroup } from '../../ui/list-group';
-import { Notice } from '../../ui/notice';
 import { SkeletonRows } from '../../ui/skeleton';
 import { useAlarmsQuery } from '../alarms/alarm-queries';
 import { describeOccurrence } from '../alarms/alarm-texts';
@@ -32,14 +31,7 @@ export function RelatedAlarmsField({ alarmIds, onChange }: RelatedAlarmsFieldPro
 
   if (alarms === undefined) {
     if (error === null) return <SkeletonRows rowCount={1} />;
-    return (
-      <Notice
-        tone="neutral"
-        title="The alarms didn’t load"
-        message={getErrorText(error)}
-        action={{ label: 'Try again', onPress: () => void refetch() }}
-      />
-    );
+    return <LoadErrorNotice subject="The alarms" error={error} onRetry={() => void refetch()} />;
   }
   if (alarms.length === 0) return null;
 

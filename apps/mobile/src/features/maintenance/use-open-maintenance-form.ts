@@ -5,5 +5,5 @@ import { useMachineId } from '../machines/use-machine-id';
 export function useOpenMaintenanceForm(): (alarmId?: string) => void {
   const router = useRouter();
   const path = `/machines/${useMachineId()}/log-maintenance`;
-  return (alarmId) => router.push(alarmId === undefined ? path : `${path}?alarmId=${alarmId}`);
+  return (alarmId) => router.navigate(alarmId === undefined ? path : `${path}?alarmId=${alarmId}`);
 }

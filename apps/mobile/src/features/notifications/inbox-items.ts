@@ -11,7 +11,7 @@ export function getPhoneDay(time: string | number): string {
 }
 
 /** Inserts a header before each day. `notifications` must be sorted by time. */
-export function createInboxItems(notifications: Notification[]): InboxItem[] {
+export function buildInboxItems(notifications: Notification[]): InboxItem[] {
   const days = notifications.map(({ createdAt }) => getPhoneDay(createdAt));
   return notifications.flatMap((notification, index): InboxItem[] => {
     const day = getPhoneDay(notification.createdAt);

@@ -17,7 +17,7 @@ import { ScrollContent } from '../../ui/scroll-content';
 import { SectionHeader } from '../../ui/section-header';
 import { SkeletonBlock, SkeletonRows } from '../../ui/skeleton';
 import { SPACING } from '../../ui/tokens';
-import { createInboxItems, getPhoneDay, type InboxItem } from './inbox-items';
+import { buildInboxItems, getPhoneDay, type InboxItem } from './inbox-items';
 import { useNotificationsQuery, useUnreadCount } from './notification-queries';
 import { NotificationRow } from './notification-row';
 import { PushDeniedNotice } from './push-denied-notice';
@@ -72,7 +72,7 @@ export function InboxScreen(): ReactElement {
           ) : (
             <PagedList
               query={query}
-              data={createInboxItems(notifications)}
+              data={buildInboxItems(notifications)}
               keyExtractor={({ key }) => key}
               getItemType={({ type }) => type}
               renderItem={renderItem}

@@ -13,6 +13,7 @@ import { IconButton } from '../../ui/icon-button';
 import { ListGroup } from '../../ui/list-group';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
+import { useAnnouncement } from '../../ui/use-announcement';
 
 const FAILURE_TEXTS = {
   denied: 'Location is turned off for this app. Type the address instead.',
@@ -38,6 +39,7 @@ export function LocationField({ form }: { form: UseFormReturn<SiteSettings> }): 
     },
   });
   const failure = lookup.data?.status === 'found' ? undefined : lookup.data?.status;
+  useAnnouncement(lookup.data?.status === 'found' ? 'Location added' : null);
 
   return (
     <Column gap="sm">

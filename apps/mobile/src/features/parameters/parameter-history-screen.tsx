@@ -3,6 +3,7 @@ import type { ParameterHistoryEntry } from '@dishwasher/domain/parameters/parame
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { useApiListQuery } from '../../api/use-api-query';
+import { formatAuthor } from '../../format/authors';
 import { joinParts } from '../../format/numbers';
 import { formatSiteTime } from '../../format/times';
 import { PagedList } from '../../shared/paged-list';
@@ -52,9 +53,7 @@ export function ParameterHistoryScreen(): ReactElement {
 function renderEntry({ item: entry }: { item: ParameterHistoryEntry }): ReactElement {
   return (
     <Column gap="sm" style={{ paddingBottom: SPACING.md }}>
-      <SectionHeader
-        title={joinParts(formatSiteTime(entry.changedAt), entry.authorName ?? 'A former technician')}
-      />
+      <SectionHeader title={joinParts(formatSiteTime(entry.changedAt), formatAuthor(entry.authorName))} />
       <ListGroup>
         {entry.changes.map((change) => (
           <ChangeRow key={change.code} change={change} />

@@ -1,7 +1,7 @@
 import { DEFAULT_THRESHOLDS } from '@dishwasher/domain/haccp/threshold-schemas';
 import { getHaccpLimit } from '@dishwasher/domain/parameters/parameter-rules';
 import type { Parameter, ParameterBatch } from '@dishwasher/domain/parameters/parameter-schemas';
-import { Fragment, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useMachineQuery } from '../../api/machine-queries';
 import { useDiscardConfirmation } from '../../shared/use-discard-confirmation';
 import { ActionBar } from '../../ui/action-bar';
@@ -10,6 +10,7 @@ import { Sheet } from '../../ui/sheet';
 import type { RefreshHandler } from '../../ui/use-scroll-props';
 import { CommandProgressContent } from '../commands/command-progress-content';
 import { useCommandFlow } from '../commands/use-command-flow';
+import { formatMachineName } from '../machines/machine-name';
 import { useMachineId } from '../machines/use-machine-id';
 import { ChangeReview } from './change-review';
 import { ConflictReview } from './conflict-review';
@@ -21,7 +22,8 @@ import { useParameterDrafts } from './use-parameter-drafts';
 const COMMAND_TITLES = {
   progress: 'Saving changes',
   success: 'Changes saved',
-  failure: 'Changes not confirmed',
+  refusal: 'Changes weren’t saved',
+  unconfirmed: 'Changes not confirmed',
 };
 
 type SheetView = { type: 'editor'; parameter: Parameter } | { type: 'review' } | { type: 'progress' };
@@ -34,13 +36,13 @@ interface ParametersContentProps {
 /** The list with its drafts, and the one sheet that edits, reviews and sends them. */
 export function ParametersContent({ parameters, onRefresh }: ParametersContentProps): ReactElement {
   const machineId = useMachineId();
+  const { data: machineName } = useMachineQuery(machineId, formatMachineName);
   // The defaults apply only until the machine's detail loads; the server checks the thresholds in force.
   const thresholds = useMachineQuery(machineId, (machine) => machine.thresholds).data ?? DEFAULT_THRESHOLDS;
   const { drafts, setDraft, discardDrafts, resolveConflicts } = useParameterDrafts(parameters);
   const { progress, sendCommand } = useCommandFlow(machineId, { onAccepted: discardDrafts });
   const [sheetView, setSheetView] = useState<SheetView>({ type: 'review' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [openCount, setOpenCount] = useState(0);
   const isSending = progress?.isFinished === false;
   const isFinished = progress?.isFinished === true;
   const conflicts = drafts.filter(({ hasConflict }) => hasConflict);
@@ -53,7 +55,6 @@ export function ParametersContent({ parameters, onRefresh }: ParametersContentPr
 
   function openSheet(view: SheetView): void {
     setSheetView(view);
-    setOpenCount(openCount + 1);
     setIsSheetOpen(true);
   }
 
@@ -70,7 +71,12 @@ export function ParametersContent({ parameters, onRefresh }: ParametersContentPr
     if (sheetView.type === 'progress') {
       return (
         progress && (
-          <CommandProgressContent progress={progress} titles={COMMAND_TITLES} onClose={closeSheet} />
+          <CommandProgressContent
+            progress={progress}
+            titles={COMMAND_TITLES}
+            subtitle={machineName}
+            onClose={closeSheet}
+          />
         )
       );
     }
@@ -119,8 +125,7 @@ export function ParametersContent({ parameters, onRefresh }: ParametersContentPr
         />
       )}
       <Sheet isOpen={isSheetOpen} onClose={closeSheet}>
-        {/* On iOS a closed sheet keeps its children mounted, so the key resets their state. */}
-        <Fragment key={openCount}>{renderSheetContent()}</Fragment>
+        {renderSheetContent()}
       </Sheet>
     </>
   );

@@ -13,7 +13,7 @@ export function ParametersLink({ machine }: { machine: CachedMachine }): ReactEl
       icon={SlidersHorizontal}
       title="Parameters"
       subtitle={parameterCount ? formatCount(parameterCount, 'setting') : 'The machine’s settings'}
-      onPress={() => router.push(`/machines/${id}/parameters`)}
+      onPress={() => router.navigate(`/machines/${id}/parameters`)}
     />
   );
 }

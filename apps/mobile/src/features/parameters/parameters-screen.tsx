@@ -34,7 +34,7 @@ export function ParametersScreen(): ReactElement {
         <IconButton
           icon={History}
           label="Change history"
-          onPress={() => router.push(`/machines/${machineId}/parameter-history`)}
+          onPress={() => router.navigate(`/machines/${machineId}/parameter-history`)}
         />
       }
     >

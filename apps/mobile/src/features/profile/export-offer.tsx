@@ -64,7 +64,7 @@ export function ExportOffer({ machines, onContinue }: ExportOfferProps): ReactEl
       <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
         {selectedMachine && (
           <SheetContent title="Export all records" subtitle={selectedMachine.nickname}>
-            <ExportOptions key={selectedMachine.id} machine={selectedMachine} range={{}} />
+            <ExportOptions machine={selectedMachine} range={{}} />
           </SheetContent>
         )}
       </Sheet>

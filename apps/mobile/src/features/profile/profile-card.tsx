@@ -1,19 +1,13 @@
-import ChefHat from 'lucide-react-native/icons/chef-hat';
-import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useUser } from '../../api/user-context';
+import { ROLE_APPEARANCES } from '../../shared/role-appearance';
 import { Card } from '../../ui/card';
 import { Chip } from '../../ui/chip';
 import { Column, Row } from '../../ui/flex';
 import { Text } from '../../ui/text';
 import { useColors, useIsCompact } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
-
-const ROLE_APPEARANCES = {
-  manager: { label: 'Kitchen Manager', icon: ChefHat },
-  service: { label: 'Service User', icon: Wrench },
-};
 
 function getInitials(name: string): string {
   const words = name.split(/\s+/).slice(0, 2);

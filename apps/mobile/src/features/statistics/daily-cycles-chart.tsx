@@ -61,7 +61,8 @@ export function DailyCyclesChart({
   return (
     <View
       accessible
-      role="slider"
+      // iOS derives the adjustable trait only from this name, not from role="slider".
+      accessibilityRole="adjustable"
       aria-label={summary}
       aria-valuemin={0}
       aria-valuemax={lastIndex}

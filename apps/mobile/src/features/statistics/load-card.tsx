@@ -8,7 +8,7 @@ import { Row } from '../../ui/flex';
 import { Notice } from '../../ui/notice';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
-import { describeLoadHint, formatLoad } from './statistics-texts';
+import { describeLoad, describeLoadHint, formatLoad } from './statistics-texts';
 
 export function LoadCard({
   statistics: { averageLoadPct, loadHint },
@@ -32,9 +32,7 @@ export function LoadCard({
       )}
       {loadHint === null ? (
         <Text variant="secondary" color="textMuted">
-          {averageLoadPct === null
-            ? 'The machine didn’t measure the load of these cycles.'
-            : `Aim for racks that are over ${LOAD_HINT_LIMIT_PCT}% full.`}
+          {describeLoad(averageLoadPct)}
         </Text>
       ) : (
         <Notice

@@ -1,10 +1,18 @@
 import type { Program } from '@dishwasher/domain/machines/machine-schemas';
+import { LOAD_HINT_LIMIT_PCT } from '@dishwasher/domain/statistics/load-rules';
 import type { LoadHint, Statistics } from '@dishwasher/domain/statistics/statistics-schemas';
 import { formatCount, formatNumber } from '../../format/numbers';
 
 /** Rounded down, so that a load below the hint's limit never reads as the limit itself. */
 export function formatLoad(loadPct: number): string {
   return `${Math.floor(loadPct)}%`;
+}
+
+/** Describes a period without a load hint. */
+export function describeLoad(averageLoadPct: number | null): string {
+  if (averageLoadPct === null) return 'The machine didn’t measure the load of these cycles.';
+  if (averageLoadPct >= LOAD_HINT_LIMIT_PCT) return 'Racks are going in well filled.';
+  return `Aim for racks that are over ${LOAD_HINT_LIMIT_PCT}% full.`;
 }
 
 export function describeLoadHint({

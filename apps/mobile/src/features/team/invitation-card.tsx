@@ -31,7 +31,7 @@ export function InvitationCard({ company, invitations }: InvitationCardProps): R
 
   function acceptInvitations(): void {
     if (isEmailVerified) acceptance.mutate(invitationIds);
-    else router.push({ pathname: '/verify-email', params: { invitationIds: invitationIds.join(',') } });
+    else router.navigate({ pathname: '/verify-email', params: { invitationIds: invitationIds.join(',') } });
   }
 
   async function confirmDecline(): Promise<void> {

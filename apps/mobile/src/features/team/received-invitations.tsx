@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { getErrorText } from '../../api/error-texts';
 import { useConnectionStatus } from '../../api/runtime-context';
+import { LoadErrorNotice } from '../../shared/load-error-notice';
 import { Column } from '../../ui/flex';
-import { Notice } from '../../ui/notice';
 import { SectionHeader } from '../../ui/section-header';
 import { SPACING } from '../../ui/tokens';
 import { InvitationCard } from './invitation-card';
@@ -18,12 +17,7 @@ export function ReceivedInvitations(): ReactElement | null {
   if (data === undefined && error !== null && isOnline) {
     return (
       <Column style={{ paddingBottom: SPACING.md }}>
-        <Notice
-          tone="neutral"
-          title="Your invitations didn’t load"
-          message={getErrorText(error)}
-          action={{ label: 'Try again', onPress: () => void refetch() }}
-        />
+        <LoadErrorNotice subject="Your invitations" error={error} onRetry={() => void refetch()} />
       </Column>
     );
   }

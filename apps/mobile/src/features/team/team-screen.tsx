@@ -57,7 +57,7 @@ function OwnerView({ machineId, team, onRefresh }: TeamViewProps): ReactElement 
           label="Invite a technician"
           purpose="invite a technician"
           icon={UserPlus}
-          onPress={() => router.push(`/machines/${machineId}/invite`)}
+          onPress={() => router.navigate(`/machines/${machineId}/invite`)}
         />
       </ActionBar>
     </>

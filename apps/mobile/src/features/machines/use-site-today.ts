@@ -1,10 +1,6 @@
 import { useMachineQuery } from '../../api/machine-queries';
-import { getSiteClock } from '../../format/times';
+import { getSiteToday } from '../../format/times';
 import { useClock } from '../../shared/use-clock';
-
-export function getSiteToday(nowMs: number, utcOffsetMinutes: number): string {
-  return getSiteClock(new Date(nowMs).toISOString(), utcOffsetMinutes).format('YYYY-MM-DD');
-}
 
 /** Returns the site's current day, `YYYY-MM-DD`. Unlike `machine.today.day`, it advances while offline. */
 export function useSiteToday(machineId: string): string {

@@ -1,3 +1,4 @@
+import { getPassRatePct } from '@dishwasher/domain/haccp/haccp-rules';
 import type { ReactElement } from 'react';
 import { formatNumber } from '../../format/numbers';
 import { Card } from '../../ui/card';
@@ -6,15 +7,15 @@ import { Column, Row } from '../../ui/flex';
 import { Text } from '../../ui/text';
 import type { MachineOverview } from './machine-overview';
 
-export function SummaryCard({ overviews }: { overviews: MachineOverview[] }): ReactElement {
+export function TodayCard({ overviews }: { overviews: MachineOverview[] }): ReactElement {
   function sumToday(count: 'cycleCount' | 'passedCount' | 'failedCount'): number {
     return overviews.reduce((sum, { today }) => sum + today[count], 0);
   }
 
-  const judgedCount = sumToday('passedCount') + sumToday('failedCount');
-  // Rounded down, so that a day with a failure never shows 100%.
-  const passPercent =
-    judgedCount === 0 ? null : Math.floor((sumToday('passedCount') * 1000) / judgedCount) / 10;
+  const passRatePct = getPassRatePct({
+    passedCount: sumToday('passedCount'),
+    failedCount: sumToday('failedCount'),
+  });
   const attentionCount = overviews.filter(({ needsAttention }) => needsAttention).length;
   return (
     <Card>
@@ -22,8 +23,8 @@ export function SummaryCard({ overviews }: { overviews: MachineOverview[] }): Re
         <SummaryFigure label="Cycles today" value={formatNumber(sumToday('cycleCount'))} />
         <SummaryFigure
           label="HACCP passed"
-          value={formatNumber(passPercent, 1)}
-          unit={passPercent === null ? undefined : '%'}
+          value={formatNumber(passRatePct, 1)}
+          unit={passRatePct === null ? undefined : '%'}
         />
         <SummaryFigure
           label={attentionCount === 1 ? 'Needs attention' : 'Need attention'}
