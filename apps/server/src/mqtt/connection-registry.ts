@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import type { Client } from 'aedes';
 import { createBatcher } from '../database/batcher';
 import type { Dependencies } from '../dependencies';
@@ -7,6 +8,9 @@ import { isSecretValid } from '../features/provisioning/machine-secrets';
 import { MachineConnection } from './machine-connection';
 
 const MAX_BATCH_SIZE = 500;
+// Node accepts one connection per event loop iteration. Without a delay, a reconnecting fleet would pass
+// through this lookup and every later commit in batches of one.
+const LOOKUP_DELAY_MS = 20;
 
 /** The machines connected to this instance. Lookups are batched, so a fleet can reconnect at once. */
 export class ConnectionRegistry {
@@ -14,6 +18,7 @@ export class ConnectionRegistry {
   private readonly connectionsByMachineId = new Map<string, MachineConnection>();
 
   private readonly loadIdentities = createBatcher(MAX_BATCH_SIZE, async (serials: string[]) => {
+    await delay(LOOKUP_DELAY_MS);
     const identities = await listMachineIdentities(this.dependencies.database, serials);
     return new Map(identities.map((identity) => [identity.serial, identity]));
   });

@@ -29,6 +29,8 @@ export interface IncomingMessage {
   receivedAt: Date;
 }
 
+// PostgreSQL works on one batch while the other is acknowledged.
+const READINGS_CONCURRENCY = 2;
 // A cycle takes a dozen queries, so one connection would wait for PostgreSQL most of the time.
 const CYCLE_CONCURRENCY = 3;
 
@@ -60,8 +62,10 @@ export function createMessageStore(
     );
   }
 
-  const commitReadings = createBatcher(500, (reports: TelemetryReport[]) =>
-    updateReadings(dependencies.database, reports),
+  const commitReadings = createBatcher(
+    500,
+    (reports: TelemetryReport[]) => updateReadings(dependencies.database, reports),
+    READINGS_CONCURRENCY,
   );
   const commitStateChange = createCommitter(200, storeTelemetry);
   const commitConfiguration = createCommitter(100, storeConfigurations);
