@@ -15,7 +15,7 @@ const DATA_EXCEPTION_SQLSTATE_CLASS = '22';
 // Matches an e-mail address, and a URL with a user name or password.
 const ADDRESS_PATTERN = /[^\s<>"']{1,512}@[^\s<>"']+/g;
 
-function getSafeMessage(error: Error): string {
+function getRedactedMessage(error: Error): string {
   const quotesValue =
     error instanceof pg.DatabaseError && error.code?.startsWith(DATA_EXCEPTION_SQLSTATE_CLASS);
   const message = quotesValue ? error.message.replace(/".*"/s, '[redacted]') : error.message;
@@ -31,7 +31,7 @@ function serializeError(error: unknown, depth = 0): SerializedError {
   const hasCause = error.cause !== undefined && depth < MAX_CAUSE_DEPTH;
   return {
     type: error.constructor.name,
-    message: getSafeMessage(error),
+    message: getRedactedMessage(error),
     code: 'code' in error ? error.code : undefined,
     stack: error.stack?.match(/^ {4}at .*$/gm)?.join('\n'),
     cause: hasCause ? serializeError(error.cause, depth + 1) : undefined,

@@ -3,7 +3,7 @@ import { formatPairingCode, normalizePairingCode } from '@dishwasher/domain/pair
 import { formatPairingUrl } from '@dishwasher/domain/pairing/pairing-url';
 import QRCode from 'qrcode';
 import { createPdfDocument, type PdfDocument, setTextStyle } from '../adapters/pdf-document';
-import type { SecretFile } from './save-secrets';
+import type { SecretFile } from './secret-output';
 
 export interface Label {
   serial: string;

@@ -3,9 +3,9 @@ import type { Database } from '../database/connection';
 import type { MachineRow } from '../features/machines/machine-access';
 import { OperatorError } from '../settings/operator-error';
 
-type MachineIdentity = Pick<MachineRow, 'id' | 'serial' | 'model' | 'pairingCodeHash'>;
+type MachineSummary = Pick<MachineRow, 'id' | 'serial' | 'model' | 'pairingCodeHash'>;
 
-export function findMachines(database: Database, serials: string[]): Promise<MachineIdentity[]> {
+export function findMachines(database: Database, serials: string[]): Promise<MachineSummary[]> {
   return database
     .selectFrom('machines')
     .select(['id', 'serial', 'model', 'pairingCodeHash'])
@@ -13,7 +13,7 @@ export function findMachines(database: Database, serials: string[]): Promise<Mac
     .execute();
 }
 
-export async function getMachine(database: Database, serial: string): Promise<MachineIdentity> {
+export async function getMachine(database: Database, serial: string): Promise<MachineSummary> {
   const [machine] = await findMachines(database, [serial]);
   if (machine === undefined) throw new OperatorError(`serial ${serial} is not provisioned`);
   return machine;

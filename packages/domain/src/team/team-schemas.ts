@@ -5,6 +5,9 @@ import { idSchema, siteTimeSchema, timeSchema } from '../api/field-schemas';
 const invitationStateSchema = z.enum(['pending', 'accepted', 'declined', 'revoked']);
 export type InvitationState = z.infer<typeof invitationStateSchema>;
 
+/** A machine has at most one invitation in these states for each address. */
+export const OPEN_INVITATION_STATES: InvitationState[] = ['pending', 'accepted'];
+
 export const invitationRequestSchema = z.object({
   email: emailSchema,
   machineIds: z.array(idSchema).min(1, 'Choose at least one machine.').max(500),

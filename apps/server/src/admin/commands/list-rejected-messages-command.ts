@@ -11,7 +11,7 @@ interface ListOptions {
   json?: boolean;
 }
 
-interface RejectedMessage {
+interface ListedMessage {
   receivedAt: string;
   serial: string;
   topic: string;
@@ -25,7 +25,7 @@ const limitSchema = z.coerce.number().int().min(1).max(10_000);
 async function listRejectedMessages(
   database: Database,
   { serial, limit }: ListOptions,
-): Promise<RejectedMessage[]> {
+): Promise<ListedMessage[]> {
   let query = database
     .selectFrom('rejectedMessages')
     .innerJoin('machines', 'machines.id', 'rejectedMessages.machineId')
@@ -48,7 +48,7 @@ function escapeControlCharacters(text: string): string {
   );
 }
 
-function formatMessages(messages: RejectedMessage[]): string {
+function formatMessages(messages: ListedMessage[]): string {
   if (messages.length === 0) return 'No rejected messages.';
   return messages
     .flatMap(({ receivedAt, serial, topic, code, message, payloadExcerpt }) => [

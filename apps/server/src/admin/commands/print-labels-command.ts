@@ -7,7 +7,7 @@ import { createLabelFiles, type Label } from '../label-sheets';
 import { findMachines } from '../machine-queries';
 import { assertNoRowErrors, type RowError, SERIAL_COLUMN } from '../machine-rows';
 import { type CsvColumn, type CsvRow, readCsvRows } from '../read-csv-rows';
-import { writeSecretOutput } from '../save-secrets';
+import { writeSecretOutput } from '../secret-output';
 
 const PAIRING_CODE_COLUMN: CsvColumn = { name: 'pairingCode', headerPattern: /^pairingcode$/ };
 

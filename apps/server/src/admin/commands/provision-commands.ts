@@ -10,7 +10,7 @@ import { findMachines } from '../machine-queries';
 import { MODEL_COLUMN, type NewMachine, parseNewMachines, SERIAL_COLUMN } from '../machine-rows';
 import { createJsonOption, createLabelsOption, createModelOption, createSerialOption } from '../options';
 import { readCsvRows } from '../read-csv-rows';
-import { issueSecrets } from '../save-secrets';
+import { issueSecrets } from '../secret-output';
 import { warnAboutUnknownModels } from '../warn-about-models';
 
 type OutputRow = NewMachine & ProvisionedMachine;

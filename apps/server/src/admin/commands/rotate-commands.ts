@@ -5,7 +5,7 @@ import { formatFields } from '../format-fields';
 import { createLabelFiles } from '../label-sheets';
 import { getMachine } from '../machine-queries';
 import { createJsonOption, createLabelsOption, createSerialOption } from '../options';
-import { issueSecrets } from '../save-secrets';
+import { issueSecrets } from '../secret-output';
 
 interface RotationOptions {
   serial: string;

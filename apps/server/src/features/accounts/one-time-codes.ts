@@ -82,7 +82,7 @@ export async function consumeOneTimeCode(
 ): Promise<string> {
   const { clock, config, database } = dependencies;
   const codeHash = hashCode(config.sessionSecret, code);
-  const refusal = new ApplicationError('invalidCode', 'code is wrong, expired or already used');
+  const invalidCodeError = new ApplicationError('invalidCode', 'code is wrong, expired or already used');
 
   return limitFailures(dependencies, { action: 'codeEntry', account: email, ipAddress }, async () => {
     const attempt = await database
@@ -94,13 +94,13 @@ export async function consumeOneTimeCode(
       .where('expiresAt', '>', clock.getTime())
       .returning('userId')
       .executeTakeFirst();
-    if (attempt === undefined) throw refusal;
+    if (attempt === undefined) throw invalidCodeError;
 
     const { numDeletedRows } = await database
       .deleteFrom('oneTimeCodes')
       .where((row) => row.and({ userId: attempt.userId, purpose, codeHash }))
       .executeTakeFirst();
-    if (numDeletedRows === 0n) throw refusal;
+    if (numDeletedRows === 0n) throw invalidCodeError;
     return attempt.userId;
   });
 }

@@ -1,4 +1,4 @@
-import type { Role, Session, User } from '@dishwasher/domain/accounts/account-schemas';
+import { type Role, type Session, type User, userSchema } from '@dishwasher/domain/accounts/account-schemas';
 import { ApplicationError } from '@dishwasher/domain/errors/application-error';
 import { jwtVerify, SignJWT } from 'jose';
 import { type Selectable, sql } from 'kysely';
@@ -8,7 +8,7 @@ import type { Tables } from '../../database/tables';
 import type { Dependencies } from '../../dependencies';
 
 const SESSION_TIMEOUT_MS = 90 * 86_400_000;
-/** `lastUsedAt` is rewritten at most this often, so that reads stay reads. */
+/** `lastUsedAt` is rewritten at most this often, so that most requests cause no write. */
 const EXTENSION_INTERVAL_MS = 3_600_000;
 
 export interface Caller {
@@ -16,31 +16,9 @@ export interface Caller {
   user: User;
 }
 
+/** The schema drops the columns that are not part of a User, such as the password hash. */
 export function toUser(row: Selectable<Tables['activeUsers']>): User {
-  const {
-    id,
-    email,
-    name,
-    role,
-    company,
-    certificationNo,
-    isEmailVerified,
-    temperatureUnit,
-    disabledPushTemplates,
-  } = row;
-  const createdAt = row.createdAt.toISOString();
-  return {
-    id,
-    email,
-    name,
-    role,
-    company,
-    certificationNo,
-    isEmailVerified,
-    temperatureUnit,
-    disabledPushTemplates,
-    createdAt,
-  };
+  return userSchema.parse({ ...row, createdAt: row.createdAt.toISOString() });
 }
 
 /** Sessions last used at or before the returned time have ended. */

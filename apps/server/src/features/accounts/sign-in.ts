@@ -11,7 +11,7 @@ export async function signIn(
   ipAddress: string,
 ): Promise<Session> {
   const { database } = dependencies;
-  const refusal = new ApplicationError('invalidCredentials', 'email or password is wrong');
+  const invalidCredentialsError = new ApplicationError('invalidCredentials', 'email or password is wrong');
 
   return limitFailures(dependencies, { action: 'password', account: email, ipAddress }, async () => {
     const row = await database
@@ -20,7 +20,7 @@ export async function signIn(
       .where('email', '=', email)
       .executeTakeFirst();
     const isValid = await isPasswordValid(password, row?.passwordHash);
-    if (row === undefined || !isValid) throw refusal;
+    if (row === undefined || !isValid) throw invalidCredentialsError;
 
     return database.transaction().execute(async (transaction) => {
       // A reset or deletion that committed during the hash check must not be followed by a new session.
@@ -31,7 +31,7 @@ export async function signIn(
         .where('passwordHash', '=', row.passwordHash)
         .forShare()
         .executeTakeFirst();
-      if (unchangedRow === undefined) throw refusal;
+      if (unchangedRow === undefined) throw invalidCredentialsError;
       return createSession(transaction, dependencies, toUser(row));
     });
   });

@@ -24,7 +24,7 @@ export async function expireCommands(
   }
 }
 
-/** Expires the open command of a locked machine if its time is up. */
+/** Expires the open command of a locked machine if its timeout has elapsed. */
 export async function expireOverdueCommand(
   transaction: Transaction,
   dependencies: ExpiryDependencies,
@@ -36,7 +36,7 @@ export async function expireOverdueCommand(
   });
 }
 
-/** Expires the open command of a locked machine to make way for a stop. */
+/** Expires the open command of a locked machine regardless of its age, so that a stop can be created. */
 export async function supersedeOpenCommand(
   transaction: Transaction,
   dependencies: ExpiryDependencies,

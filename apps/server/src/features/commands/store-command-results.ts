@@ -23,7 +23,7 @@ export async function storeCommandResults(
   }
 }
 
-/** Ignores a repeated result, and one for a command that this machine was never sent. */
+/** Ignores a repeated result, and one whose `commandId` is not a command of this machine. */
 async function storeCommandResult(
   transaction: Transaction,
   dependencies: ResultDependencies,

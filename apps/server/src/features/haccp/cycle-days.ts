@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Transaction } from '../../database/connection';
 import { getDayAtSite, getTimeRange } from '../../time/site-time';
 import type { OwnedMachine } from '../machines/machine-access';
+import { selectCycles } from './select-cycles';
 
 /** Recomputes the `cycle_days` rows of a locked machine for the days that contain `times`. */
 export async function refreshCycleDays(
@@ -18,13 +19,12 @@ export async function refreshCycleDays(
 /** Recomputes all `cycle_days` rows of a locked machine, after its owner or time zone has changed. */
 export async function rebuildCycleDays(transaction: Transaction, machine: OwnedMachine): Promise<void> {
   await transaction.deleteFrom('cycleDays').where('machineId', '=', machine.id).execute();
-  const { firstTime, lastTime } = await transaction
-    .selectFrom('cycles')
+  const { firstTime, lastTime } = await selectCycles(transaction, machine)
     .select(({ fn }) => [
       fn.min<Date | null>('startedAt').as('firstTime'),
       fn.max<Date | null>('startedAt').as('lastTime'),
     ])
-    .where((where) => where.and({ ownerId: machine.ownerId, machineId: machine.id }))
+
     .executeTakeFirstOrThrow();
   if (firstTime === null || lastTime === null) return;
   await aggregateDays(

@@ -14,20 +14,11 @@ import type { Database } from '../../database/connection';
 import { fetchPage, mapPage } from '../../database/pagination';
 import type { CycleDaysTable } from '../../database/record-tables';
 import type { Tables } from '../../database/tables';
-import { formatSiteTime, getTimeRange } from '../../time/site-time';
+import { formatSiteTime } from '../../time/site-time';
 import { selectUserName } from '../accounts/user-names';
 import type { OwnedMachine } from '../machines/machine-access';
 import type { CycleRow } from './cycle-rows';
-
-function selectCycles(
-  database: Database,
-  machine: OwnedMachine,
-): SelectQueryBuilder<Tables, 'cycles', object> {
-  return database
-    .selectFrom('cycles')
-    .where('ownerId', '=', machine.ownerId)
-    .where('machineId', '=', machine.id);
-}
+import { selectCycles, selectCyclesInRange } from './select-cycles';
 
 /** Returns the corrective actions of `rows` by cycle id, oldest first. */
 async function loadCorrectiveActions(
@@ -75,11 +66,7 @@ export async function listCycles(
   query: DayRange & PageQuery & { result?: CycleResult },
   direction: 'asc' | 'desc' = 'desc',
 ): Promise<Page<Cycle>> {
-  const { start, end } = getTimeRange(query, machine.timeZone);
-  let cycles = selectCycles(database, machine)
-    .selectAll()
-    .where('startedAt', '>=', start)
-    .where('startedAt', '<', end);
+  let cycles = selectCyclesInRange(database, machine, query).selectAll();
   if (query.result !== undefined) cycles = cycles.where('result', '=', query.result);
   const page = await fetchPage(
     cycles,

@@ -2,7 +2,7 @@ import type { Machine } from '@dishwasher/domain/machines/machine-schemas';
 import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies';
 import { getDayAtSite, getUtcOffsetMinutes } from '../../time/site-time';
-import { getSchedule, SCHEDULE_COLUMNS } from '../maintenance/maintenance-schedule';
+import { toMaintenanceSchedule, SCHEDULE_COLUMNS } from '../maintenance/maintenance-schedule';
 import { STATE_COLUMNS, toMachineState } from './machine-states';
 
 const NO_CYCLES = { cycleCount: 0, passedCount: 0, failedCount: 0, uncorrectedCount: 0 };
@@ -45,18 +45,15 @@ export async function listMachines(
     .execute();
 
   return rows.map((row) => {
-    const { id, serial, model, nickname, siteName, siteLat, siteLng, siteAddress, timeZone } = row;
-    const { ownerId, technicianIds, firmwareVersion, programs } = row;
-    const today = getDayAtSite(now, timeZone);
+    const today = getDayAtSite(now, row.timeZone);
     return {
-      ...{ id, serial, model, nickname, siteName, siteLat, siteLng, siteAddress, timeZone },
-      ...{ ownerId, technicianIds, firmwareVersion, programs },
+      ...row,
       ...toMachineState(row, now),
-      modelName: row.modelName ?? model,
+      modelName: row.modelName ?? row.model,
       kind: row.kind ?? 'undercounter',
-      utcOffsetMinutes: getUtcOffsetMinutes(now, timeZone),
+      utcOffsetMinutes: getUtcOffsetMinutes(now, row.timeZone),
       today: row.recentDays.find(({ day }) => day === today) ?? { day: today, ...NO_CYCLES },
-      maintenance: getSchedule(row, today),
+      maintenance: toMaintenanceSchedule(row, today),
     };
   });
 }

@@ -1,6 +1,7 @@
 import { addDays } from '@dishwasher/domain/time/days';
 import type { Transaction } from '../../database/connection';
 import { getDayStart } from '../../time/site-time';
+import { selectCycles } from '../haccp/select-cycles';
 import type { OwnedMachine } from '../machines/machine-access';
 
 /** Recounts a locked machine's cycles since its last ordinary maintenance, or since pairing. */
@@ -24,10 +25,9 @@ export async function resetMaintenanceCounter(
     .set({
       lastMaintenanceOn,
       maintenanceCountedFrom: countedFrom,
-      cyclesSinceMaintenance: transaction
-        .selectFrom('cycles')
+      cyclesSinceMaintenance: selectCycles(transaction, machine)
         .select(({ fn }) => fn.countAll<number>().as('cycleCount'))
-        .where((where) => where.and({ ownerId: machine.ownerId, machineId: machine.id }))
+
         .where('startedAt', '>=', countedFrom),
       isMaintenanceReminderSent:
         machine.isMaintenanceReminderSent && lastMaintenanceOn === machine.lastMaintenanceOn,

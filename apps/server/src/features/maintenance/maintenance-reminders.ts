@@ -5,7 +5,7 @@ import type { Dependencies } from '../../dependencies';
 import { getDayAtSite } from '../../time/site-time';
 import { listMemberIds, lockMachine } from '../machines/machine-access';
 import { createNotification } from '../notifications/create-notification';
-import { getSchedule, SCHEDULE_COLUMNS } from './maintenance-schedule';
+import { toMaintenanceSchedule, SCHEDULE_COLUMNS } from './maintenance-schedule';
 
 /** Notifies the owner and the technicians once when ordinary maintenance falls due. */
 export async function sendMaintenanceReminders(
@@ -16,7 +16,7 @@ export async function sendMaintenanceReminders(
   for (const machineId of await listUnremindedDueMachineIds(database, now)) {
     await database.transaction().execute(async (transaction) => {
       await lockMachine(transaction, machineId);
-      // Another instance, a maintenance record or a release may have come before the lock.
+      // Another instance, a maintenance record or a release may have committed before the lock was taken.
       if ((await listUnremindedDueMachineIds(transaction, now, machineId)).length === 0) return;
       await transaction
         .updateTable('machines')
@@ -45,7 +45,7 @@ async function listUnremindedDueMachineIds(
     .select(['id', ...SCHEDULE_COLUMNS])
     .where('pairedAt', 'is not', null)
     .where('isMaintenanceReminderSent', '=', false)
-    // A coarse filter, with two days of margin for time zones. getSchedule decides.
+    // A coarse filter, with two days of margin for time zones. toMaintenanceSchedule decides.
     .where(
       sql<boolean>`(cycles_since_maintenance >= maintenance_interval_cycles
         or coalesce(last_maintenance_on, paired_at::date) + maintenance_interval_days - 2 <= ${now}::timestamptz)`,
@@ -53,6 +53,6 @@ async function listUnremindedDueMachineIds(
   if (machineId !== undefined) query = query.where('id', '=', machineId);
   const rows = await query.$narrowType<{ pairedAt: Date }>().execute();
   return rows
-    .filter((row) => getSchedule(row, getDayAtSite(now, row.timeZone)).status !== 'upcoming')
+    .filter((row) => toMaintenanceSchedule(row, getDayAtSite(now, row.timeZone)).status !== 'upcoming')
     .map(({ id }) => id);
 }

@@ -16,7 +16,7 @@ export const SCHEDULE_COLUMNS = [
 
 type ScheduleRow = Pick<OwnedMachine & ModelsTable, (typeof SCHEDULE_COLUMNS)[number]>;
 
-export function getSchedule(row: ScheduleRow, today: string): MaintenanceSchedule {
+export function toMaintenanceSchedule(row: ScheduleRow, today: string): MaintenanceSchedule {
   return getMaintenanceSchedule({
     intervalDays: row.maintenanceIntervalDays,
     intervalCycles: row.maintenanceIntervalCycles,

@@ -3,8 +3,9 @@ import { PAIRING_CODE_ALPHABET, PAIRING_CODE_LENGTH } from '@dishwasher/domain/p
 
 /** Returns a normalized code, without hyphens. */
 export function generatePairingCode(): string {
-  const pickCharacter = (): string => PAIRING_CODE_ALPHABET.charAt(randomInt(PAIRING_CODE_ALPHABET.length));
-  return Array.from({ length: PAIRING_CODE_LENGTH }, pickCharacter).join('');
+  const generateCharacter = (): string =>
+    PAIRING_CODE_ALPHABET.charAt(randomInt(PAIRING_CODE_ALPHABET.length));
+  return Array.from({ length: PAIRING_CODE_LENGTH }, generateCharacter).join('');
 }
 
 export function generateMachineSecret(): string {

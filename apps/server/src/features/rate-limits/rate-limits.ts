@@ -5,7 +5,7 @@ import type { Dependencies } from '../../dependencies';
 
 const WINDOW_MS = 15 * 60_000;
 
-// Attempts per window. The IP limits leave room for twenty people behind one router.
+// Attempts per window. The IP limits exceed the account limits of 20 users who share one address.
 const RATE_LIMITS = {
   password: { account: 10, ipAddress: 250 },
   codeRequest: { account: 3, ipAddress: 100 },
@@ -25,7 +25,7 @@ interface Attempt {
 }
 
 /** Keys are keyed hashes, so the table holds no address. */
-function getKey(secret: string, attempt: Attempt, scope: 'account' | 'ipAddress'): string {
+function getCounterKey(secret: string, attempt: Attempt, scope: 'account' | 'ipAddress'): string {
   return createHmac('sha256', secret)
     .update(`${attempt.action}:${scope}:${attempt[scope]}`)
     .digest('base64url');
@@ -59,7 +59,7 @@ async function incrementCounter(
 /** Throws `rateLimited` past a limit. The account comes first, so one locked account cannot use up its IP's limit. */
 export async function countAttempt(dependencies: RateLimitDependencies, attempt: Attempt): Promise<void> {
   for (const scope of ['account', 'ipAddress'] as const) {
-    const key = getKey(dependencies.config.sessionSecret, attempt, scope);
+    const key = getCounterKey(dependencies.config.sessionSecret, attempt, scope);
     await incrementCounter(dependencies, key, RATE_LIMITS[attempt.action][scope]);
   }
 }
@@ -79,7 +79,7 @@ export async function limitFailures<Result>(
     await dependencies.database
       .updateTable('rateLimits')
       .set({ attemptCount: sql`greatest(attempt_count - 1, 0)` })
-      .where('key', '=', getKey(dependencies.config.sessionSecret, attempt, scope))
+      .where('key', '=', getCounterKey(dependencies.config.sessionSecret, attempt, scope))
       .execute();
   }
   return result;
@@ -91,6 +91,6 @@ export async function clearAccountAttempts(
 ): Promise<void> {
   await database
     .deleteFrom('rateLimits')
-    .where('key', '=', getKey(config.sessionSecret, attempt, 'account'))
+    .where('key', '=', getCounterKey(config.sessionSecret, attempt, 'account'))
     .execute();
 }

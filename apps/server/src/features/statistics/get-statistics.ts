@@ -9,8 +9,9 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { CycleDaysTable } from '../../database/record-tables';
 import type { Dependencies } from '../../dependencies';
-import { formatSiteTime, getDayAtSite, getTimeRange } from '../../time/site-time';
+import { formatSiteTime, getDayAtSite, getDayStart } from '../../time/site-time';
 import { listCycleDays } from '../haccp/cycle-queries';
+import { selectCyclesInRange } from '../haccp/select-cycles';
 import type { OwnedMachine } from '../machines/machine-access';
 
 type SumColumn =
@@ -69,17 +70,14 @@ async function listHourlyLoads(
   from: string,
   to: string,
 ): Promise<HourlyLoad[]> {
-  const { start, end } = getTimeRange({ from, to }, machine.timeZone);
-  const rows = await database
-    .selectFrom('cycles')
+  const firstDayStart = getDayStart(from, machine.timeZone);
+  const rows = await selectCyclesInRange(database, machine, { from, to })
     .select(({ fn }) => [
-      sql<Date>`date_bin('1 hour', started_at, ${start})`.as('hourStart'),
+      sql<Date>`date_bin('1 hour', started_at, ${firstDayStart})`.as('hourStart'),
       fn.count<number>('loadFillPct').as('cycleCount'),
       fn.sum<number>('loadFillPct').as('loadSumPct'),
     ])
-    .where((where) => where.and({ ownerId: machine.ownerId, machineId: machine.id }))
-    .where('startedAt', '>=', start)
-    .where('startedAt', '<', end)
+
     .where('loadFillPct', 'is not', null)
     .groupBy('hourStart')
     .execute();

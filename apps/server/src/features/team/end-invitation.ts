@@ -1,4 +1,5 @@
 import { ApplicationError } from '@dishwasher/domain/errors/application-error';
+import { OPEN_INVITATION_STATES } from '@dishwasher/domain/team/team-schemas';
 import { emitMachineChange } from '../../database/signals';
 import type { Dependencies } from '../../dependencies';
 import { lockAccessibleMachine } from '../machines/machine-access';
@@ -17,7 +18,7 @@ export async function endInvitation(
       .updateTable('invitations')
       .set({ state: 'revoked' })
       .where((where) => where.and({ ...filter, machineId }))
-      .where('state', 'in', ['pending', 'accepted'])
+      .where('state', 'in', OPEN_INVITATION_STATES)
       .returning(['id', 'email', 'technicianId'])
       .executeTakeFirst();
     if (invitation === undefined)

@@ -1,5 +1,10 @@
 import type { User } from '@dishwasher/domain/accounts/account-schemas';
-import type { Invitation, ReceivedInvitation, Team } from '@dishwasher/domain/team/team-schemas';
+import {
+  type Invitation,
+  OPEN_INVITATION_STATES,
+  type ReceivedInvitation,
+  type Team,
+} from '@dishwasher/domain/team/team-schemas';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { formatSiteTime } from '../../time/site-time';
@@ -19,7 +24,7 @@ export async function listOpenInvitations(database: Database, machineIds: string
       )`.as('technician'),
     )
     .where('machineId', 'in', machineIds)
-    .where('state', 'in', ['pending', 'accepted'])
+    .where('state', 'in', OPEN_INVITATION_STATES)
     .orderBy('createdAt')
     .orderBy('email')
     .execute();

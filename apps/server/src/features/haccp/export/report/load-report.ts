@@ -8,11 +8,11 @@ import type { ExportRequest } from '../export-request';
 import {
   type AppliedThresholds,
   type CycleDay,
-  getUncertainCycles,
+  summarizeUncertainCycles,
   listAppliedThresholds,
-  listMaintenanceLogs,
-  listThresholdChanges,
-  type ThresholdChange,
+  listMaintenanceLogsInRange,
+  listThresholdChangesInRange,
+  type ThresholdChangeRow,
   type UncertainCycles,
 } from './report-queries';
 
@@ -27,7 +27,7 @@ export interface Report extends ExportRequest {
   counts: CycleCounts;
   days: CycleDay[];
   appliedThresholds: AppliedThresholds[];
-  thresholdChanges: ThresholdChange[];
+  thresholdChanges: ThresholdChangeRow[];
   maintenanceLogs: MaintenanceLog[];
   uncertainCycles: UncertainCycles | undefined;
 }
@@ -56,7 +56,7 @@ export async function loadReport(
     .where('users.id', '=', machine.ownerId)
     .executeTakeFirstOrThrow();
   const days = await listCycleDays(database, machine.id, request.range);
-  const maintenanceLogs = await listMaintenanceLogs(database, request);
+  const maintenanceLogs = await listMaintenanceLogsInRange(database, request);
   const recordDays = [
     getDayAtSite(machine.pairedAt, machine.timeZone),
     ...days.map(({ day }) => day),
@@ -74,7 +74,7 @@ export async function loadReport(
     days,
     maintenanceLogs,
     appliedThresholds: await listAppliedThresholds(database, periodRequest),
-    thresholdChanges: await listThresholdChanges(database, periodRequest),
-    uncertainCycles: await getUncertainCycles(database, periodRequest),
+    thresholdChanges: await listThresholdChangesInRange(database, periodRequest),
+    uncertainCycles: await summarizeUncertainCycles(database, periodRequest),
   };
 }

@@ -1,13 +1,13 @@
 import type { Thresholds } from '@dishwasher/domain/haccp/threshold-schemas';
 import type { MaintenanceLog } from '@dishwasher/domain/maintenance/maintenance-schemas';
-import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 import type { Database } from '../../../../database/connection';
 import { fetchPage } from '../../../../database/pagination';
 import type { CycleDaysTable } from '../../../../database/record-tables';
-import type { Tables } from '../../../../database/tables';
 import { getTimeRange } from '../../../../time/site-time';
 import { selectUserName } from '../../../accounts/user-names';
 import { selectMaintenanceLogs } from '../../../maintenance/maintenance-logs';
+import { selectCyclesInRange } from '../../select-cycles';
 import { type ExportRequest, iteratePages } from '../export-request';
 
 export type CycleDay = Selectable<CycleDaysTable>;
@@ -15,7 +15,7 @@ export type CycleDay = Selectable<CycleDaysTable>;
 /** The thresholds of consecutive cycles. `startedAt` is the start of the first one. */
 export type AppliedThresholds = Thresholds & { startedAt: Date };
 
-export interface ThresholdChange {
+export interface ThresholdChangeRow {
   createdAt: Date;
   previousThresholds: Thresholds;
   thresholds: Thresholds;
@@ -35,27 +35,14 @@ interface Gap {
   missingCountBefore: number;
 }
 
-function selectCyclesInRange(
-  database: Database,
-  { machine, range }: ExportRequest,
-): SelectQueryBuilder<Tables, 'cycles', object> {
-  const { start, end } = getTimeRange(range, machine.timeZone);
-  return database
-    .selectFrom('cycles')
-    .where('ownerId', '=', machine.ownerId)
-    .where('machineId', '=', machine.id)
-    .where('startedAt', '>=', start)
-    .where('startedAt', '<', end);
-}
-
 /** Reads the thresholds from the cycles, because a new model default leaves no threshold change. */
 export function listAppliedThresholds(
   database: Database,
-  request: ExportRequest,
+  { machine, range }: ExportRequest,
 ): Promise<AppliedThresholds[]> {
   const thresholds = sql`array[wash_threshold_c, rinse_threshold_c]`;
   const previousThresholds = sql`lag(${thresholds}) over (order by started_at, cycle_number)`;
-  const cycles = selectCyclesInRange(database, request).select([
+  const cycles = selectCyclesInRange(database, machine, range).select([
     'startedAt',
     'washThresholdC',
     'rinseThresholdC',
@@ -69,10 +56,10 @@ export function listAppliedThresholds(
     .execute();
 }
 
-export function listThresholdChanges(
+export function listThresholdChangesInRange(
   database: Database,
   { machine, range }: ExportRequest,
-): Promise<ThresholdChange[]> {
+): Promise<ThresholdChangeRow[]> {
   const { start, end } = getTimeRange(range, machine.timeZone);
   return database
     .selectFrom('thresholdChanges as changes')
@@ -92,7 +79,7 @@ export function listThresholdChanges(
     .execute();
 }
 
-export function listMaintenanceLogs(
+export function listMaintenanceLogsInRange(
   database: Database,
   { machine, range }: ExportRequest,
 ): Promise<MaintenanceLog[]> {
@@ -104,11 +91,11 @@ export function listMaintenanceLogs(
     .execute();
 }
 
-export function getUncertainCycles(
+export function summarizeUncertainCycles(
   database: Database,
-  request: ExportRequest,
+  { machine, range }: ExportRequest,
 ): Promise<UncertainCycles | undefined> {
-  return selectCyclesInRange(database, request)
+  return selectCyclesInRange(database, machine, range)
     .where('isTimeUncertain', '=', true)
     .groupBy('machineId')
     .select(({ fn }) => [
@@ -119,8 +106,11 @@ export function getUncertainCycles(
     .executeTakeFirst();
 }
 
-export function iterateGapPages(database: Database, request: ExportRequest): AsyncGenerator<Gap[]> {
-  const gaps = selectCyclesInRange(database, request)
+export function iterateGapPages(
+  database: Database,
+  { machine, range }: ExportRequest,
+): AsyncGenerator<Gap[]> {
+  const gaps = selectCyclesInRange(database, machine, range)
     .select(['cycleNumber', 'startedAt', 'missingCountBefore'])
     .where('missingCountBefore', '>', sql.lit(0));
   const order = { timeColumn: 'startedAt', sequenceColumn: 'cycleNumber', direction: 'asc' } as const;
