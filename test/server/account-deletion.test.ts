@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import {
   anonymousClient,
   createManager,
@@ -13,7 +13,7 @@ import {
   sendPairingRequest,
 } from '../support/machines';
 import { CRITICAL_ALARM } from '../support/messages';
-import { queryRows, waitForJobs } from '../support/test-server';
+import { queryRows, server, waitForJobs } from '../support/test-server';
 
 /** Creates a record of every kind that names the owner or the technician. */
 async function createRecords({ ownerFields = {}, technicianFields = {}, siteFields = {} }) {
@@ -105,6 +105,14 @@ test('a deleted technician’s entries stay without the name', async () => {
   await waitForJobs();
   const { body } = await owner.get(`${machine.path}/maintenance`);
   expect(body.items).toMatchObject([{ notes: 'Descaled', technicianName: null }]);
+});
+
+test('a technician’s name is hidden before the purge', async () => {
+  const { owner, technician, machine } = await createRecords({});
+  vi.spyOn(server.dependencies.jobQueue, 'enqueueJobs').mockResolvedValueOnce(undefined);
+  await deleteAccount(technician);
+  const { body } = await owner.get(`${machine.path}/maintenance`);
+  expect(body.items).toMatchObject([{ technicianId: technician.id, technicianName: null }]);
 });
 
 test('deletion needs the password', async () => {

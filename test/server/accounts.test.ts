@@ -213,6 +213,14 @@ describe('password reset', () => {
     expect((await sendReset()).status).toBe(expectedStatus);
   });
 
+  test('refuses an e-mail verification code', async () => {
+    const manager = await createManager();
+    const { email } = manager;
+    await manager.post('/me/email-verification-code');
+    const reset = { email, code: await readEmailCode(email), newPassword: 'another password' };
+    expect((await anonymousClient.post('/auth/password-reset', reset)).body.code).toBe('invalidCode');
+  });
+
   test('answers 204 for an unknown address and sends nothing', async () => {
     const email = createEmailAddress();
     const { status } = await anonymousClient.post('/auth/password-reset-code', { email });

@@ -100,13 +100,12 @@ describe('acknowledgement', () => {
     expect(body.code).toBe('criticalAlarm');
   });
 
-  test('is reset by a rise in severity, with a new push', async () => {
-    const { publishAlarms, acknowledgeAlarm, listAlarms, pushToken } = await createAlarmContext();
+  test('is reset by a rise in severity', async () => {
+    const { publishAlarms, acknowledgeAlarm, listAlarms } = await createAlarmContext();
     await publishAlarms(WARNING_ALARM);
     await acknowledgeAlarm();
     await publishAlarms({ code: 'W05', severity: 'critical' });
     expect(await listAlarms()).toMatchObject([{ severity: 'critical', ackAt: null, ackBy: null }]);
-    expect(await listPushes(pushToken)).toHaveLength(2);
   });
 });
 
@@ -121,6 +120,13 @@ describe('notifications', () => {
         data: { template: 'alarm', machineId: machine.id, alarmId: (await listAlarms())[0].id },
       },
     ]);
+  });
+
+  test('a rise in severity is pushed again', async () => {
+    const { publishAlarms, pushToken } = await createAlarmContext();
+    await publishAlarms(WARNING_ALARM);
+    await publishAlarms({ code: 'W05', severity: 'critical' });
+    expect(await listPushes(pushToken)).toHaveLength(2);
   });
 
   test('an info alarm reaches only the inbox', async () => {

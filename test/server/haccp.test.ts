@@ -66,6 +66,15 @@ describe('judgment', () => {
     ]);
   });
 
+  test.each([
+    ['2026-06-30T10:02:00Z', { startedAt: '2026-06-30T12:02:00.000+02:00', isTimeUncertain: false }],
+    ['2026-06-30T10:02:01Z', { startedAt: '2026-06-30T12:00:00.000+02:00', isTimeUncertain: true }],
+  ])('a cycle received at 10:00 and dated %s is stored as %j', async (startedAt, expectedCycle) => {
+    const { machine, listCycles } = await createHaccpContext();
+    await machine.publish('cycles', buildCycle(1, startedAt));
+    expect(await listCycles()).toMatchObject([expectedCycle]);
+  });
+
   test('a cycle whose times have no seconds is stored', async () => {
     const { machine, listCycles } = await createHaccpContext();
     await machine.publishCycle(1, { startedAt: '2026-06-30T10:00Z', endedAt: '2026-06-30T12:02+0200' });
@@ -115,13 +124,26 @@ describe('thresholds', () => {
     expect(body).toMatchObject({ affectedMachineCount: 2, affectedMachines: [{ id: machine.id }] });
   });
 
-  test('an edit is kept in the history and notifies the owner', async () => {
+  test('an edit is kept in the history', async () => {
     const { owner, machine, technician } = await createHaccpContext();
     await technician.put(`${machine.path}/thresholds`, STRICT_THRESHOLDS);
     const { body } = await owner.get(`${machine.path}/threshold-changes`);
     expect(body.items).toMatchObject([
       { previousThresholds: { minRinseTempC: 82 }, reason: 'Audit', authorName: 'Service Technician' },
     ]);
+  });
+
+  test('another owner does not see an edit in the history', async () => {
+    const { machine, technician } = await createHaccpContext();
+    const otherContext = await createPairedMachine();
+    await technician.put(`${machine.path}/thresholds`, STRICT_THRESHOLDS);
+    const { body } = await otherContext.owner.get(`${otherContext.machine.path}/threshold-changes`);
+    expect(body.items).toEqual([]);
+  });
+
+  test('an edit notifies the owner', async () => {
+    const { owner, machine, technician } = await createHaccpContext();
+    await technician.put(`${machine.path}/thresholds`, STRICT_THRESHOLDS);
     expect(await listInboxTitles(owner)).toEqual(['HACCP limits changed']);
   });
 

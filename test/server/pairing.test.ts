@@ -1,6 +1,6 @@
 import { rotatePairingCode } from '@dishwasher/server/features/provisioning/rotate-credentials';
 import { describe, expect, test } from 'vitest';
-import { createManager, listInboxTitles } from '../support/accounts';
+import { createManager, listInboxTitles, listPushes, registerPushToken } from '../support/accounts';
 import {
   connectMachine,
   createMachineWithTechnician,
@@ -8,7 +8,7 @@ import {
   provisionMachine,
   sendPairingRequest,
 } from '../support/machines';
-import { buildCycle, CRITICAL_ALARM } from '../support/messages';
+import { buildCycle, CRITICAL_ALARM, RINSE_CHANGE } from '../support/messages';
 import { clock, server } from '../support/test-server';
 
 const WRONG_CODE = '0000-0000-0000';
@@ -114,6 +114,19 @@ describe('release', () => {
     return { owner, machine, technician, command };
   }
 
+  /** Returns the new owner. */
+  async function transferMachine(owner, machine) {
+    await owner.delete(machine.path);
+    const newOwner = await createManager();
+    await sendPairingRequest(newOwner, machine);
+    return newOwner;
+  }
+
+  function sendParameterChange(technician, machine) {
+    const payload = { changes: [RINSE_CHANGE] };
+    return technician.post('/commands', { machineId: machine.id, type: 'setParameters', payload });
+  }
+
   test.each(['cycles', 'alarms', 'maintenance'])(
     'a new owner sees none of the earlier %s',
     async (resource) => {
@@ -138,6 +151,49 @@ describe('release', () => {
     const newOwner = await createManager();
     await sendPairingRequest(newOwner, machine);
     expect((await newOwner.get(`/commands/${command.id}`)).status).toBe(404);
+  });
+
+  test('the same owner sees the earlier counts again', async () => {
+    const { owner, machine } = await createReleasedMachine();
+    expect((await sendPairingRequest(owner, machine)).body.today.cycleCount).toBe(1);
+  });
+
+  test('a new owner is not notified of a late result of an earlier command', async () => {
+    const { machine, technician, owner } = await createMachineWithTechnician();
+    const { body: command } = await sendParameterChange(technician, machine);
+    const newOwner = await transferMachine(owner, machine);
+    await machine.publish('command-results', { commandId: command.id, state: 'accepted' });
+    expect(await listInboxTitles(newOwner)).toEqual([]);
+  });
+
+  test('a new owner sees none of the earlier parameter changes', async () => {
+    const { machine, technician, owner } = await createMachineWithTechnician();
+    const { body: command } = await sendParameterChange(technician, machine);
+    await machine.publish('command-results', { commandId: command.id, state: 'accepted' });
+    const newOwner = await transferMachine(owner, machine);
+    expect((await newOwner.get(`${machine.path}/parameter-changes`)).body.items).toEqual([]);
+  });
+
+  test('a new owner’s cycles are not judged by the earlier owner’s thresholds', async () => {
+    const { machine, technician, owner } = await createMachineWithTechnician();
+    await technician.put(`${machine.path}/thresholds`, {
+      minWashTempC: 40,
+      minRinseTempC: 40,
+      reason: 'Glass',
+    });
+    const newOwner = await transferMachine(owner, machine);
+    await machine.publishCycle(1, { minRinseTempC: 80 });
+    expect((await newOwner.get(`${machine.path}/cycles`)).body.items).toMatchObject([{ result: 'fail' }]);
+  });
+
+  test('a new owner gets a push for an alarm that was just pushed to the earlier owner', async () => {
+    const { owner, machine } = await createPairedMachine();
+    await machine.publishTelemetry({ alarms: [CRITICAL_ALARM] });
+    await owner.delete(machine.path);
+    const newOwner = await createManager();
+    const pushToken = await registerPushToken(newOwner);
+    await sendPairingRequest(newOwner, machine);
+    expect(await listPushes(pushToken)).toHaveLength(1);
   });
 
   test('clears the site, the technicians, the open command and the counts', async () => {

@@ -130,6 +130,12 @@ describe('ending access', () => {
     expect(await listPushes(pushToken)).toEqual([]);
   });
 
+  test('an owner cannot revoke an invitation to another owner’s machine', async () => {
+    const { owner, machine } = await createPairedMachine();
+    const { invitationId } = await createMachineWithTechnician();
+    expect((await owner.delete(`${machine.path}/invitations/${invitationId}`)).status).toBe(404);
+  });
+
   test('a technician can leave', async () => {
     const { machine, technician } = await createMachineWithTechnician();
     await technician.post(`${machine.path}/leave`);

@@ -24,6 +24,9 @@ export const CONFIGURATION = {
   ],
 };
 
+/** A valid change for CONFIGURATION. */
+export const RINSE_CHANGE = { code: 'P02', value: 86, expectedValue: 85 };
+
 /** Only the eight required fields, unless `overrides` adds more. */
 export function buildTelemetry(serial: string, time: Date, overrides = {}) {
   return {
