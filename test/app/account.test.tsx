@@ -39,6 +39,18 @@ describe('profile', () => {
     });
   });
 
+  test('toggles a notification switch by a press on its row', async () => {
+    const { manager } = await openProfile();
+    await pressButton(/^Notifications/);
+
+    await fireEvent.press(await screen.findByText('Results'));
+
+    await waitFor(async () => {
+      const user = await manager.callApi(accountEndpoints.getProfile, {});
+      expect(user.disabledPushTemplates).toEqual(['commandResult']);
+    });
+  });
+
   test('changes the password', async () => {
     const { manager } = await openProfile();
     await pressButton('Change password');

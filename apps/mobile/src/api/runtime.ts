@@ -6,14 +6,14 @@ import type { Href } from 'expo-router';
 import type { Device } from '../device/device';
 import { createStore, type Store } from './store';
 
-export type SessionState =
+type SessionState =
   | { status: 'restoring' }
   | { status: 'signedOut'; wasEndedByServer: boolean }
   | ({ status: 'signedIn' } & Session);
 
 export type ConnectionStatus = 'online' | 'phoneOffline' | 'serverUnreachable';
 
-export interface TelemetryHistory {
+interface TelemetryHistory {
   /** When the last state arrived, on the phone's clock. */
   receivedAt: number;
   /** Oldest first. */

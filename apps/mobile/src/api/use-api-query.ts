@@ -11,7 +11,7 @@ import { callEndpoint } from './api-client';
 import { getQueryKey, type Resource } from './query-keys';
 import { useRuntime } from './runtime-context';
 
-type QueryOptions<Data> = Pick<UseQueryOptions<Data>, 'enabled' | 'placeholderData'>;
+type QueryOptions<Data> = Pick<UseQueryOptions<Data>, 'enabled'>;
 
 /** A cached, persisted read. It refetches whenever the server announces a change of `resource`. */
 export function useApiQuery<E extends Endpoint>(

@@ -7,6 +7,7 @@ import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { useColors } from './theme';
 import { MIN_TARGET_SIZE, SPACING } from './tokens';
+import { useInputColorProps } from './use-input-color-props';
 
 interface SearchFieldProps {
   /** The placeholder and the accessible name. */
@@ -17,6 +18,7 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
   const colors = useColors();
+  const colorProps = useInputColorProps();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useFieldBoxStyle({ isFocused });
   return (
@@ -26,8 +28,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
+        {...colorProps}
         maxFontSizeMultiplier={2}
         value={value}
         onChangeText={onChange}

@@ -6,6 +6,7 @@ import { Field, INPUT_STYLE, useFieldBoxStyle, type FieldProps } from './field';
 import { IconButton } from './icon-button';
 import { useColors } from './theme';
 import { BUTTON_HEIGHT, SPACING } from './tokens';
+import { useInputColorProps } from './use-input-color-props';
 
 /** The keyboard and autofill settings of each kind of content. */
 const INPUT_PRESETS = {
@@ -37,6 +38,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useColors();
+  const colorProps = useInputColorProps();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const boxStyle = useFieldBoxStyle({ isFocused, hasError: error !== undefined });
@@ -48,8 +50,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           secureTextEntry={isPassword && !isRevealed}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.accent}
+          {...colorProps}
           maxFontSizeMultiplier={2}
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {

@@ -7,8 +7,7 @@ import type { Runtime } from '../../api/runtime';
 import { useRuntime } from '../../api/runtime-context';
 import { commandMachine, type CommandTransport } from './command-machine';
 
-export type CommandStage =
-  'submitting' | 'locating' | 'open' | 'accepted' | 'rejected' | 'expired' | 'failed';
+type CommandStage = 'submitting' | 'locating' | 'open' | 'accepted' | 'rejected' | 'expired' | 'failed';
 
 export interface CommandProgress {
   stage: CommandStage;

@@ -1,4 +1,4 @@
-import { Stack, useGlobalSearchParams, usePathname, useRouter, type Href } from 'expo-router';
+import { Stack, useGlobalSearchParams, usePathname, useRouter, useSegments, type Href } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useRuntime } from '../../api/runtime-context';
 import { useStore } from '../../api/store';
@@ -26,7 +26,11 @@ function SignInRedirect({ keepsTarget }: { keepsTarget: boolean }): null {
   const router = useRouter();
   const { pendingTarget } = useRuntime();
   const pathname = usePathname();
-  const params = useGlobalSearchParams();
+  const segments: string[] = useSegments();
+  // `pathname` already holds the values of the dynamic segments.
+  const params = Object.fromEntries(
+    Object.entries(useGlobalSearchParams()).filter(([name]) => !segments.includes(`[${name}]`)),
+  );
   const [target] = useState<Href | null>(keepsTarget ? { pathname, params } : null);
 
   useEffect(() => {

@@ -1,5 +1,6 @@
 import type { PairingLabel } from '@dishwasher/domain/pairing/pairing-schemas';
 import { parsePairingUrl } from '@dishwasher/domain/pairing/pairing-url';
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import Keyboard from 'lucide-react-native/icons/keyboard';
@@ -29,6 +30,7 @@ export function LabelScanner({ isCameraAllowed, onScan, onTypeCode }: LabelScann
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
+  const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isCodeForeign, setIsCodeForeign] = useState(false);
   const lastTextRef = useRef<string | null>(null);
@@ -47,9 +49,9 @@ export function LabelScanner({ isCameraAllowed, onScan, onTypeCode }: LabelScann
 
   return (
     <Column flex={1} style={{ backgroundColor: colors.background }}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <View style={StyleSheet.absoluteFill}>
-        {isCameraAllowed && <scanner.ScannerView isTorchOn={isTorchOn} onScan={handleScan} />}
+        {isCameraAllowed && isFocused && <scanner.ScannerView isTorchOn={isTorchOn} onScan={handleScan} />}
       </View>
       <Row justify="space-between" style={[styles.header, scrim, { paddingTop: insets.top + SPACING.xs }]}>
         <IconButton icon={X} label="Close" tone="neutral" onPress={goBack} />

@@ -1,15 +1,19 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { Row } from '../../ui/flex';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { BUTTON_HEIGHT } from '../../ui/tokens';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../../ui/typography';
+import { useInputColorProps } from '../../ui/use-input-color-props';
 
 const { fontSize, maxScale } = TEXT_VARIANTS.display;
 
 /** The advance of a tabular digit in Inter Semibold, in em. A decimal separator takes half of it. */
 const DIGIT_WIDTH_EM = 0.68;
+
+/** The decimal pad has no minus key, and on iOS neither has the numeric keyboard. */
+const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface ValueInputProps {
   label: string;
@@ -30,6 +34,7 @@ export function ValueInput({
   onChangeText,
 }: ValueInputProps): ReactElement {
   const colors = useColors();
+  const colorProps = useInputColorProps();
   const fontScale = Math.min(useWindowDimensions().fontScale, maxScale);
   const separatorCount = text.match(/[.,]/g)?.length ?? 0;
   const width = (Math.max(text.length, 2) - separatorCount / 2) * DIGIT_WIDTH_EM * fontSize * fontScale;
@@ -39,10 +44,9 @@ export function ValueInput({
         aria-label={label}
         value={text}
         onChangeText={onChangeText}
-        // The decimal pad on iOS has no minus key.
-        keyboardType={allowsNegative ? 'numbers-and-punctuation' : 'decimal-pad'}
+        keyboardType={allowsNegative ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
         selectTextOnFocus
-        selectionColor={colors.accent}
+        {...colorProps}
         maxFontSizeMultiplier={maxScale}
         style={[
           styles.input,

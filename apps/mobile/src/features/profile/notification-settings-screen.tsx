@@ -90,7 +90,6 @@ export function NotificationSettingsScreen(): ReactElement {
           {options.map(({ template, icon, title, subtitle }) => (
             <SwitchRow
               key={template}
-              accessibilityLabel={`${title}. ${subtitle}`}
               icon={isCompact ? undefined : icon}
               title={title}
               subtitle={subtitle}
