@@ -192,7 +192,7 @@ describe('live state', () => {
 
     phone.setForeground(true);
 
-    expect(await screen.findByText('1 active')).toBeOnTheScreen();
+    expect(await screen.findByText('1 alarm')).toBeOnTheScreen();
   });
 
   test('a revocation replaces an open machine with the permission error', async () => {

@@ -82,7 +82,6 @@ describe('parameters', () => {
     await draftValue('Rinse time', '14');
 
     await saveChanges();
-    await pressButton('Done');
     await pressButton('Change history');
 
     expect(await screen.findByLabelText('Rinse temperature, P02, from 85 °C to 82.5 °C.')).toBeOnTheScreen();

@@ -100,7 +100,6 @@ test('a technician goes from registration to deletion', async ({
   await clickButton(page, /^Save changes/);
   await clickButton(page, 'Send to the machine');
   await expectAccessibleText(page, 'Changes saved');
-  await clickButton(page, 'Done');
 
   await clickButton(page, 'Back');
   await clickButton(page, 'Back');

@@ -44,7 +44,6 @@ export async function captureBatch(context: ScenarioContext) {
   await backend.control.updateMachine(machine.serial, { holdCommands: false });
   await waitForText(page, 'Changes saved');
   await captureState('save-accepted');
-  await clickButton(page, 'Done');
   await clickButton(page, 'Change history');
   await waitForText(page, 'Field Technician');
   await captureState('history');

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatCount } from '../../format/numbers';
 import { useClock } from '../../shared/use-clock';
@@ -24,6 +24,9 @@ import {
   type CommandTitles,
 } from './command-steps';
 import type { CommandProgress } from './use-command-flow';
+
+/** How long an accepted result stays visible before the sheet closes. */
+const SUCCESS_DISPLAY_MS = 2000;
 
 const STEP_ICON_SIZE = 36;
 
@@ -50,6 +53,14 @@ export function CommandProgressContent({
   const { stage, command, isFinished } = progress;
   const failureText = describeFailure(progress);
   useAnnouncement(stage === 'accepted' ? titles.success : null);
+
+  const closeSheet = useEffectEvent(onClose);
+  useEffect(() => {
+    if (stage !== 'accepted') return;
+    const timer = setTimeout(() => closeSheet(), SUCCESS_DISPLAY_MS);
+    return () => clearTimeout(timer);
+  }, [stage]);
+
   return (
     <SheetContent
       title={getCommandTitle(progress, titles)}

@@ -1,7 +1,7 @@
 import { isCycleRunning } from '@dishwasher/domain/machines/machine-rules';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { CachedMachine } from '../../api/machine-cache';
 import { useConnectionStatus } from '../../api/runtime-context';
 import { useDevice } from '../../device/device-context';
@@ -16,9 +16,6 @@ import { ProgramPicker } from './program-picker';
 import { getProgramTitles, getStartBlockedText } from './program-texts';
 import { useCommandFlow } from './use-command-flow';
 
-/** How long the accepted result stays visible before the sheet returns to Status. */
-const SUCCESS_DISPLAY_MS = 2000;
-
 /** The owner's Start and Stop buttons, with their sheet. */
 export function ProgramControls({ machine }: { machine: CachedMachine }): ReactElement {
   const { system } = useDevice();
@@ -26,13 +23,6 @@ export function ProgramControls({ machine }: { machine: CachedMachine }): ReactE
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const blockedText = getStartBlockedText(machine, useConnectionStatus());
   const subtitle = formatMachineName(machine);
-  const isAccepted = progress?.stage === 'accepted';
-
-  useEffect(() => {
-    if (!isAccepted || !isSheetOpen) return;
-    const timer = setTimeout(() => setIsSheetOpen(false), SUCCESS_DISPLAY_MS);
-    return () => clearTimeout(timer);
-  }, [isAccepted, isSheetOpen]);
 
   function openPicker(): void {
     reset();

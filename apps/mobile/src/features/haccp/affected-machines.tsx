@@ -5,8 +5,9 @@ import { ListGroup } from '../../ui/list-group';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
 
-export function AffectedMachines({ settings }: { settings: ThresholdSettings }): ReactElement {
+export function AffectedMachines({ settings }: { settings: ThresholdSettings }): ReactElement | null {
   const { affectedMachines, affectedMachineCount } = settings;
+  if (affectedMachineCount === 1) return null;
   const inaccessibleCount = affectedMachineCount - affectedMachines.length;
   return (
     <>

@@ -1,3 +1,4 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
@@ -30,6 +31,7 @@ const SKELETON = (
 type SheetView = 'period' | 'export';
 
 export function HaccpScreen(): ReactElement {
+  const router = useRouter();
   const machineId = useMachineId();
   const today = useSiteToday(machineId);
   const isCompact = useIsCompact();
@@ -39,7 +41,7 @@ export function HaccpScreen(): ReactElement {
     nickname,
   }));
   const [period, setPeriod] = useState<Period>('last7Days');
-  const [isFailedOnly, setIsFailedOnly] = useState(false);
+  const isFailedOnly = useLocalSearchParams().result === 'fail';
   const [sheetView, setSheetView] = useState<SheetView>('period');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const summaryQuery = useCycleSummaryQuery(machineId, period);
@@ -86,7 +88,9 @@ export function HaccpScreen(): ReactElement {
             counts={counts}
             query={cyclesQuery}
             isFailedOnly={isFailedOnly}
-            onFilterChange={setIsFailedOnly}
+            onFilterChange={(showsFailedOnly) =>
+              router.setParams({ result: showsFailedOnly ? 'fail' : undefined })
+            }
             onRefresh={() => Promise.all([summaryQuery.refetch(), cyclesQuery.refetch()])}
           />
         )}

@@ -24,7 +24,7 @@ export function SummaryCard({ machineId, counts }: { machineId: string; counts: 
   const passRatePct = getPassRatePct(counts);
   const warnings = [
     uncorrectedCount > 0 && `${formatCount(uncorrectedCount, 'failure needs', 'failures need')} action`,
-    missingCount > 0 && `${formatCount(missingCount, 'record')} missing`,
+    missingCount > 0 && `${formatCount(missingCount, 'cycle')} missing`,
   ].filter((warning) => warning !== false);
   return (
     <ListGroup>

@@ -7,6 +7,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useListedMachine } from '../../api/machine-queries';
+import { formatCount } from '../../format/numbers';
 import { formatPhoneTime, formatRelativeTime } from '../../format/times';
 import { useClock } from '../../shared/use-clock';
 import { Card } from '../../ui/card';
@@ -42,6 +43,7 @@ function MachineCardContent({ machine }: { machine: Machine }): ReactElement {
   const cycleSpan = getCycleSpan(machine, displayedStatus);
   const attentionReasons = getAttentionReasons(machine);
   const alarmCount = machine.activeAlarms.length;
+  const isAlarmHighlighted = attentionReasons.includes('alarm') && appearance.tone !== 'critical';
   const lastSeenText = useClock((nowMs) => {
     if (machine.lastSeenAt === null) return 'never seen';
     return (displayedStatus.isStale ? formatPhoneTime : formatRelativeTime)(machine.lastSeenAt, nowMs);
@@ -67,7 +69,13 @@ function MachineCardContent({ machine }: { machine: Machine }): ReactElement {
           </Text>
           <Row isWrapping style={styles.chips}>
             <Chip {...appearance} />
-            {alarmCount > 0 && <Chip icon={Bell} tone="neutral" label={`${alarmCount} active`} />}
+            {alarmCount > 0 && (
+              <Chip
+                icon={Bell}
+                tone={isAlarmHighlighted ? 'warning' : 'neutral'}
+                label={formatCount(alarmCount, 'alarm')}
+              />
+            )}
             {attentionReasons.includes('failedCycle') && (
               <Chip icon={ShieldX} tone="critical" label="Failed cycle" />
             )}

@@ -53,7 +53,7 @@ export function AttentionLinks({ machine }: { machine: Machine }): ReactElement 
           tone="critical"
           title={`${formatCount(uncorrectedCount, 'failed cycle')} today`}
           subtitle="Record what was done"
-          onPress={() => router.navigate(`/machines/${machine.id}/haccp`)}
+          onPress={() => router.navigate(`/machines/${machine.id}/haccp?result=fail`)}
         />
       )}
     </ListGroup>

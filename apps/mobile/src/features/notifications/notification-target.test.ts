@@ -7,7 +7,7 @@ test.each([
   ['commandAccepted', '/machines/M1'],
   ['commandRejected', '/machines/M1'],
   ['commandExpired', '/machines/M1'],
-  ['parametersChanged', '/machines/M1/parameters'],
+  ['parametersChanged', '/machines/M1/parameter-history'],
   ['parametersNotChanged', '/machines/M1/parameters'],
   ['haccpFailure', '/machines/M1/cycles/C1'],
   ['thresholdChange', '/machines/M1/thresholds'],

@@ -18,6 +18,7 @@ export function getNotificationTarget({ kind, machineId, cycleId }: Notification
     case 'commandExpired':
       return machinePath;
     case 'parametersChanged':
+      return `${machinePath}/parameter-history`;
     case 'parametersNotChanged':
       return `${machinePath}/parameters`;
     case 'haccpFailure':

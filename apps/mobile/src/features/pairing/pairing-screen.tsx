@@ -8,6 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { getErrorCode } from '../../api/api-error';
 import { getMachineKey } from '../../api/machine-cache';
+import { useMachinesQuery } from '../../api/machine-queries';
 import { useRuntime } from '../../api/runtime-context';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { useUser } from '../../api/user-context';
@@ -17,6 +18,7 @@ import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { ScrollContent } from '../../ui/scroll-content';
 import { CodeStep } from './code-step';
+import { getCommonSite } from './common-site';
 import { DetailsStep } from './details-step';
 import { ScanStep } from './scan-step';
 
@@ -45,10 +47,17 @@ function PairingSteps({ linkedLabel }: { linkedLabel: PairingLabel | null }): Re
   const { device, queryClient } = useRuntime();
   const [label, setLabel] = useState(linkedLabel);
   const [step, setStep] = useState<'scan' | 'code' | 'details'>(linkedLabel ? 'details' : 'scan');
+  const { data: commonSite } = useMachinesQuery(getCommonSite);
   // The form lives here so that the details survive a correction of the code.
   const form = useForm<SiteSettings>({
     resolver: zodResolver(siteSettingsSchema),
-    defaultValues: { nickname: '', siteName: '', siteAddress: '', timeZone: device.location.getTimeZone() },
+    defaultValues: {
+      nickname: '',
+      siteName: '',
+      siteAddress: '',
+      timeZone: device.location.getTimeZone(),
+      ...commonSite,
+    },
   });
   const allowLeaving = useDiscardConfirmation(form.formState.isDirty);
   const pairing = useApiMutation(pairingEndpoints.pairMachine, {

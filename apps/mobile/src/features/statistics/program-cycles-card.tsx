@@ -6,12 +6,16 @@ import { Column, Row } from '../../ui/flex';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 
-export function ProgramCyclesCard({ programCycles }: Pick<Statistics, 'programCycles'>): ReactElement {
+interface ProgramCyclesCardProps extends Pick<Statistics, 'programCycles'> {
+  title: string;
+}
+
+export function ProgramCyclesCard({ title, programCycles }: ProgramCyclesCardProps): ReactElement {
   const totalCount = programCycles.reduce((sum, { cycleCount }) => sum + cycleCount, 0);
   return (
     <Card>
       <Text role="heading" variant="secondary" color="textMuted">
-        Cycles per program
+        {title}
       </Text>
       {programCycles.map(({ programName, cycleCount }) => (
         <Column

@@ -98,7 +98,7 @@ function PeriodSection({ statistics, today }: { statistics: Statistics; today: s
           caption="per cycle"
         />
       </Row>
-      <ProgramCyclesCard programCycles={programCycles} />
+      <ProgramCyclesCard title="Cycles per program" programCycles={programCycles} />
     </>
   );
 }

@@ -54,7 +54,9 @@ export function TotalizerSection({
         <MetricCard icon={Droplet} label="Water" {...formatAmount(totalizer.waterL, 'L', 'm³')} />
         <MetricCard icon={Zap} label="Energy" {...formatAmount(totalizer.energyKWh, 'kWh', 'MWh')} />
       </Row>
-      {programTotals.length > 0 && <ProgramCyclesCard programCycles={programTotals} />}
+      {programTotals.length > 0 && (
+        <ProgramCyclesCard title="All-time cycles per program" programCycles={programTotals} />
+      )}
     </>
   );
 }
