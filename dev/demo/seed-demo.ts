@@ -24,6 +24,8 @@ interface DemoClients {
   callAsTechnician: CallApi;
 }
 
+type PairedMachine = DemoMachine & { id: string };
+
 async function registerVerifiedUser({ addresses, context }: Backend, body: Registration): Promise<CallApi> {
   const { token, user } = await createApiCaller(addresses.apiUrl)(accountEndpoints.registerUser, { body });
   await context.database
@@ -36,17 +38,11 @@ async function registerVerifiedUser({ addresses, context }: Backend, body: Regis
 
 async function seedServiceRecords(
   clients: DemoClients,
-  machineId: string,
-  machine: DemoMachine,
+  machine: PairedMachine,
+  invitationId: string,
 ): Promise<void> {
-  const params = { machineId };
-  const invitation = await clients.callAsManager(teamEndpoints.inviteToMachine, {
-    params,
-    body: { email: DEMO_TECHNICIAN.email },
-  });
-  if (machine.invitationState === 'pending') return;
-
-  await clients.callAsTechnician(teamEndpoints.acceptInvitation, { params: { invitationId: invitation.id } });
+  const params = { machineId: machine.id };
+  await clients.callAsTechnician(teamEndpoints.acceptInvitation, { params: { invitationId } });
   for (const { ageDays, ...entry } of machine.maintenance) {
     const doneOn = DateTime.now().minus({ days: ageDays }).toISODate();
     await clients.callAsTechnician(maintenanceEndpoints.logMaintenance, {
@@ -70,10 +66,10 @@ async function seedCorrectiveActions({ callAsManager }: DemoClients, machineId: 
   }
 }
 
-async function seedMachine(clients: DemoClients, machine: DemoMachine): Promise<void> {
+async function seedMachine(clients: DemoClients, machine: DemoMachine): Promise<PairedMachine> {
   const { serial, model, nickname } = machine;
-  // The cycle must follow the history, and the technician must have access before an alarm notifies.
-  const { status, alarms, ...state } = machine.state;
+  const { detergentPct, rinseAidPct } = machine.state;
+  const state = { detergentPct, rinseAidPct };
   const { pairingCode } = await clients.control.createMachine({ serial, model, state });
   const { id } = await clients.callAsManager(pairingEndpoints.pairMachine, {
     body: { ...DEMO_SITE, serial, code: pairingCode, nickname, timeZone: DateTime.now().zoneName },
@@ -84,8 +80,18 @@ async function seedMachine(clients: DemoClients, machine: DemoMachine): Promise<
     endsInPeak: true,
   });
   await seedCorrectiveActions(clients, id);
-  await seedServiceRecords(clients, id, machine);
-  await clients.control.updateMachine(serial, { status, alarms });
+  return { ...machine, id };
+}
+
+/** One request invites to all machines, so the technician gets one e-mail and one notification. */
+async function seedTeam(clients: DemoClients, machines: PairedMachine[]): Promise<void> {
+  const invitations = await clients.callAsManager(teamEndpoints.inviteToMachines, {
+    body: { email: DEMO_TECHNICIAN.email, machineIds: machines.map(({ id }) => id) },
+  });
+  for (const invitation of invitations.items) {
+    const machine = machines.find(({ id }) => id === invitation.machineId);
+    if (machine?.invitationState === 'accepted') await seedServiceRecords(clients, machine, invitation.id);
+  }
 }
 
 /** Creates the demo accounts and their machines through the HTTP API and the control API. */
@@ -95,7 +101,10 @@ export async function seedDemo(backend: Backend): Promise<void> {
     callAsManager: await registerVerifiedUser(backend, DEMO_MANAGER),
     callAsTechnician: await registerVerifiedUser(backend, DEMO_TECHNICIAN),
   };
-  await Promise.all(DEMO_MACHINES.map((machine) => seedMachine(clients, machine)));
+  const machines = await Promise.all(DEMO_MACHINES.map((machine) => seedMachine(clients, machine)));
+  await seedTeam(clients, machines);
+  // A running cycle must follow the history, and the technician must have access before an alarm notifies.
+  for (const { serial, state } of machines) await clients.control.updateMachine(serial, state);
   await backdateFailureRecords(backend.context.database);
   await clients.control.createMachine(UNCLAIMED_MACHINE);
 }

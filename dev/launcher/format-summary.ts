@@ -25,5 +25,6 @@ export function formatSummary(summary: Summary): string {
   Unclaimed machine  ${pairingLabel}
 
   All machines and their history are simulated. Ctrl-C stops everything.
+  The data is kept. For a fresh demo, set DATABASE_URL to a new database name.
 `;
 }
