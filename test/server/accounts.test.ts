@@ -191,6 +191,13 @@ describe('password reset', () => {
     expect((await manager.get('/me')).status).toBe(401);
   });
 
+  test('unlocks an account that was locked by failed sign-ins', async () => {
+    const { manager, sendReset } = await requestCode();
+    await failSignIns(manager.email, 10);
+    await sendReset();
+    expect((await sendSignIn(manager.email, 'another password')).status).toBe(200);
+  });
+
   test('accepts a code once', async () => {
     const { sendReset } = await requestCode();
     const responses = await Promise.all([sendReset(), sendReset()]);

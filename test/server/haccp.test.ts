@@ -89,6 +89,14 @@ describe('judgment', () => {
   });
 });
 
+test('a technician cannot read a cycle of the owner’s other machine', async () => {
+  const { owner, machine, technician } = await createHaccpContext();
+  const { machine: otherMachine } = await createPairedMachine({ owner });
+  await otherMachine.publishCycle(1);
+  const [cycle] = (await owner.get(`${otherMachine.path}/cycles`)).body.items;
+  expect((await technician.get(`${machine.path}/cycles/${cycle.id}`)).status).toBe(404);
+});
+
 describe('thresholds', () => {
   test('a model’s default applies', async () => {
     const model = await createModel({ defaultThresholds: { minWashTempC: 55, minRinseTempC: 63 } });
@@ -204,6 +212,13 @@ describe('failures', () => {
     const { owner, publishCycles } = await createHaccpContext();
     await publishCycles(...cycles);
     expect(await listInboxTitles(owner)).toHaveLength(expectedCount);
+  });
+
+  test('a backfilled failure before a notified one does not notify again', async () => {
+    const { owner, machine, publishCycles } = await createHaccpContext();
+    await publishCycles([2, COLD_RINSE]);
+    await machine.publish('cycles', buildCycle(1, '2026-06-30T10:00:00Z', COLD_RINSE));
+    expect(await listInboxTitles(owner)).toEqual(['A cycle failed HACCP']);
   });
 
   test('the filter lists only failed cycles', async () => {

@@ -136,6 +136,13 @@ describe('ending access', () => {
     expect((await owner.delete(`${machine.path}/invitations/${invitationId}`)).status).toBe(404);
   });
 
+  test('revocation deletes the invitation’s notification', async () => {
+    const technician = await createTechnician();
+    const { owner, machine, path } = await createInvitation(technician.email);
+    await owner.delete(`${machine.path}${path}`);
+    expect(await listInboxTitles(technician)).toEqual([]);
+  });
+
   test('a technician can leave', async () => {
     const { machine, technician } = await createMachineWithTechnician();
     await technician.post(`${machine.path}/leave`);
