@@ -1,9 +1,9 @@
+import { formatPairingUrl } from '@dishwasher/domain/pairing/pairing-url';
+import type { Database } from '@dishwasher/server/database/connection';
 import { getMachineRow } from '../demo/get-machine-row';
 import type { FleetMember } from '../simulator/fleet';
 import { getStatus } from '../simulator/model/machine-status';
 import type { MachineSummary } from './control-responses';
-import { formatPairingUrl } from '@dishwasher/domain/pairing/pairing-url';
-import type { Database } from '@dishwasher/server/database/connection';
 
 export async function getMachineSummary(database: Database, member: FleetMember): Promise<MachineSummary> {
   const { machine, pairingCode, machineSecret } = member;

@@ -1,6 +1,6 @@
+import type { Database } from '@dishwasher/server/database/connection';
 import { sql } from 'kysely';
 import { DEMO_MACHINES } from './demo-machines';
-import type { Database } from '@dishwasher/server/database/connection';
 
 /**
  * The server dates a notification or corrective action at its creation. This moves those of the demo history

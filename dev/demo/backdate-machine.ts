@@ -1,8 +1,8 @@
-import { sql } from 'kysely';
-import { getMachineRow, getPairedMachineRow } from './get-machine-row';
 import type { Database } from '@dishwasher/server/database/connection';
 import { lockMachine } from '@dishwasher/server/features/machines/machine-access';
 import { resetMaintenanceCounter } from '@dishwasher/server/features/maintenance/maintenance-counter';
+import { sql } from 'kysely';
+import { getMachineRow, getPairedMachineRow } from './get-machine-row';
 
 export async function backdateOwnership(database: Database, serial: string, seconds: number): Promise<void> {
   const machine = await getPairedMachineRow(database, serial);

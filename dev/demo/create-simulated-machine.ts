@@ -1,11 +1,11 @@
 import { randomInt } from 'node:crypto';
+import { serialSchema } from '@dishwasher/domain/pairing/pairing-schemas';
+import { provisionMachines } from '@dishwasher/server/features/provisioning/provision-machines';
 import { type CreateMachineRequest, createMachineSchema } from '../control/control-schemas';
 import type { BackendContext } from '../server/backend-context';
 import type { FleetMember } from '../simulator/fleet';
 import { applyUpdate } from '../simulator/model/apply-update';
 import { createMachineState } from '../simulator/model/machine-state';
-import { serialSchema } from '@dishwasher/domain/pairing/pairing-schemas';
-import { provisionMachines } from '@dishwasher/server/features/provisioning/provision-machines';
 
 export const SIMULATED_SERIAL_PREFIX = 'SIM-';
 

@@ -1,5 +1,5 @@
-import type { DemoModel, HistoryRequest, MachineUpdate } from '../control/control-schemas';
 import type { MaintenanceKind } from '@dishwasher/domain/maintenance/maintenance-schemas';
+import type { DemoModel, HistoryRequest, MachineUpdate } from '../control/control-schemas';
 
 export const DEMO_HISTORY_DAYS = 90;
 

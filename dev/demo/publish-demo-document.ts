@@ -1,10 +1,10 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { publishDocument } from '@dishwasher/server/features/documents/publish-document';
 import { type DocumentRequest, documentSchema } from '../control/control-schemas';
 import type { BackendContext } from '../server/backend-context';
 import { createDemoDocument } from './documents/create-demo-document';
-import { publishDocument } from '@dishwasher/server/features/documents/publish-document';
 
 /** Generates the PDF and publishes it as the operator would. */
 export async function publishDemoDocument(context: BackendContext, request: DocumentRequest): Promise<void> {

@@ -1,14 +1,14 @@
-import { DEMO_MODELS } from '../control/control-schemas';
-import type { BackendContext } from '../server/backend-context';
-import { createMachineState, getParameter, type MachineState } from '../simulator/model/machine-state';
-import { SIMULATED_SERIAL_PREFIX } from './create-simulated-machine';
-import type { SavedMachine } from './saved-fleet';
 import type { Database } from '@dishwasher/server/database/connection';
 import type { MachineRow } from '@dishwasher/server/features/machines/machine-access';
 import {
   rotateMachineSecret,
   rotatePairingCode,
 } from '@dishwasher/server/features/provisioning/rotate-credentials';
+import { DEMO_MODELS } from '../control/control-schemas';
+import type { BackendContext } from '../server/backend-context';
+import { createMachineState, getParameter, type MachineState } from '../simulator/model/machine-state';
+import { SIMULATED_SERIAL_PREFIX } from './create-simulated-machine';
+import type { SavedMachine } from './saved-fleet';
 
 /** The database has each machine's last report, which is newer than the saved state after a crash. */
 async function applyLastReport(database: Database, row: MachineRow, state: MachineState): Promise<void> {

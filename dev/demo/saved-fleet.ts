@@ -1,10 +1,10 @@
 import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
+import type { MachineRow } from '@dishwasher/server/features/machines/machine-access';
 import type { BackendContext } from '../server/backend-context';
 import type { MachineCredentials } from '../simulator/fleet';
 import type { MachineState } from '../simulator/model/machine-state';
 import { getMachineRow } from './get-machine-row';
-import type { MachineRow } from '@dishwasher/server/features/machines/machine-access';
 
 /** The hashes tell whether the credentials belong to the database in use. */
 export interface SavedMachine extends MachineCredentials, Pick<MachineRow, 'pairingCodeHash' | 'secretHash'> {

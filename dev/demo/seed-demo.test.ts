@@ -1,11 +1,11 @@
+import { accountEndpoints } from '@dishwasher/domain/accounts/account-endpoints';
+import { machineEndpoints } from '@dishwasher/domain/machines/machine-endpoints';
+import { teamEndpoints } from '@dishwasher/domain/team/team-endpoints';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createControlClient } from '../control/control-client';
 import { createApiCaller } from '../server/call-api';
 import { startTemporaryBackend } from '../server/start-temporary-backend';
 import { seedDemo } from './seed-demo';
-import { accountEndpoints } from '@dishwasher/domain/accounts/account-endpoints';
-import { machineEndpoints } from '@dishwasher/domain/machines/machine-endpoints';
-import { teamEndpoints } from '@dishwasher/domain/team/team-endpoints';
 
 let backend;
 

@@ -1,3 +1,9 @@
+import { accountEndpoints } from '@dishwasher/domain/accounts/account-endpoints';
+import type { Registration } from '@dishwasher/domain/accounts/account-schemas';
+import { haccpEndpoints } from '@dishwasher/domain/haccp/haccp-endpoints';
+import { maintenanceEndpoints } from '@dishwasher/domain/maintenance/maintenance-endpoints';
+import { pairingEndpoints } from '@dishwasher/domain/pairing/pairing-endpoints';
+import { teamEndpoints } from '@dishwasher/domain/team/team-endpoints';
 import { DateTime } from 'luxon';
 import { type ControlClient, createControlClient } from '../control/control-client';
 import { type CallApi, createApiCaller } from '../server/call-api';
@@ -11,12 +17,6 @@ import {
   type DemoMachine,
   UNCLAIMED_MACHINE,
 } from './demo-machines';
-import { accountEndpoints } from '@dishwasher/domain/accounts/account-endpoints';
-import type { Registration } from '@dishwasher/domain/accounts/account-schemas';
-import { haccpEndpoints } from '@dishwasher/domain/haccp/haccp-endpoints';
-import { maintenanceEndpoints } from '@dishwasher/domain/maintenance/maintenance-endpoints';
-import { pairingEndpoints } from '@dishwasher/domain/pairing/pairing-endpoints';
-import { teamEndpoints } from '@dishwasher/domain/team/team-endpoints';
 
 interface DemoClients {
   control: ControlClient;

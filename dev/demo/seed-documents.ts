@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
+import { getDocumentPath } from '@dishwasher/server/features/documents/document-files';
 import { DEMO_MODELS, type DocumentRequest } from '../control/control-schemas';
 import type { BackendContext } from '../server/backend-context';
 import { INSTALLED_FIRMWARE_VERSION } from '../simulator/model/machine-state';
 import { publishDemoDocument } from './publish-demo-document';
-import { getDocumentPath } from '@dishwasher/server/features/documents/document-files';
 
 const DEMO_DOCUMENTS: DocumentRequest[] = [
   ...DEMO_MODELS.flatMap((model): DocumentRequest[] => [

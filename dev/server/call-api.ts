@@ -1,5 +1,5 @@
-import { buildRequest, type RequestInput } from '../../apps/mobile/src/api/http-request';
 import type { Endpoint, EndpointInput, EndpointResponse } from '@dishwasher/domain/api/endpoint';
+import { buildRequest, type RequestInput } from '../../apps/mobile/src/api/http-request';
 
 // Captured at import, before an app test replaces the global with the fake phone's.
 const sendRequest = fetch;

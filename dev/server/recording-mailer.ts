@@ -1,6 +1,6 @@
-import type { RecordedEmail } from '../control/control-responses';
 import type { Clock } from '@dishwasher/server/adapters/clock';
 import type { Mailer } from '@dishwasher/server/adapters/mailer';
+import type { RecordedEmail } from '../control/control-responses';
 
 export interface RecordingMailer extends Mailer {
   emails: RecordedEmail[];

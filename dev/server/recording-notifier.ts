@@ -1,6 +1,6 @@
-import type { RecordedPush } from '../control/control-responses';
 import type { Clock } from '@dishwasher/server/adapters/clock';
 import type { Notifier } from '@dishwasher/server/adapters/notifier';
+import type { RecordedPush } from '../control/control-responses';
 
 export interface RecordingNotifier extends Notifier {
   pushes: RecordedPush[];

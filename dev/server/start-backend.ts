@@ -1,3 +1,7 @@
+import { createLogger } from '@dishwasher/server/adapters/logger';
+import { buildServer } from '@dishwasher/server/build-server';
+import type { ServerConfig } from '@dishwasher/server/dependencies';
+import { importModel } from '@dishwasher/server/features/models/import-model';
 import cors from '@fastify/cors';
 import { buildControlServer } from '../control/build-control-server';
 import type { BackendAddresses } from '../control/control-responses';
@@ -9,10 +13,6 @@ import type { BackendContext } from './backend-context';
 import { LOOPBACK_CORS_OPTIONS } from './loopback-cors';
 import { createRecordingMailer } from './recording-mailer';
 import { createRecordingNotifier } from './recording-notifier';
-import { createLogger } from '@dishwasher/server/adapters/logger';
-import { buildServer } from '@dishwasher/server/build-server';
-import type { ServerConfig } from '@dishwasher/server/dependencies';
-import { importModel } from '@dishwasher/server/features/models/import-model';
 
 const LOOPBACK_HOST = '127.0.0.1';
 

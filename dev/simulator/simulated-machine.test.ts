@@ -1,14 +1,14 @@
+import { accountEndpoints } from '@dishwasher/domain/accounts/account-endpoints';
+import { commandEndpoints } from '@dishwasher/domain/commands/command-endpoints';
+import { haccpEndpoints } from '@dishwasher/domain/haccp/haccp-endpoints';
+import { machineEndpoints } from '@dishwasher/domain/machines/machine-endpoints';
+import { pairingEndpoints } from '@dishwasher/domain/pairing/pairing-endpoints';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createControlClient } from '../control/control-client';
 import { DEMO_MODELS } from '../control/control-schemas';
 import { DEMO_MANAGER } from '../demo/demo-accounts';
 import { createApiCaller } from '../server/call-api';
 import { startTemporaryBackend } from '../server/start-temporary-backend';
-import { accountEndpoints } from '@dishwasher/domain/accounts/account-endpoints';
-import { commandEndpoints } from '@dishwasher/domain/commands/command-endpoints';
-import { haccpEndpoints } from '@dishwasher/domain/haccp/haccp-endpoints';
-import { machineEndpoints } from '@dishwasher/domain/machines/machine-endpoints';
-import { pairingEndpoints } from '@dishwasher/domain/pairing/pairing-endpoints';
 
 let backend;
 let control;

@@ -1,3 +1,4 @@
+import type { DocumentKind } from '@dishwasher/domain/documents/document-schemas';
 import type { DemoModel } from '../../control/control-schemas';
 import { createMachineState } from '../../simulator/model/machine-state';
 import { createConfiguration } from '../../simulator/model/reports';
@@ -6,7 +7,6 @@ import { createFirmwareNotes } from './firmware-notes';
 import { createOperatingManual } from './operating-manual';
 import { createParameterList } from './parameter-list';
 import { renderPdf } from './render-pdf';
-import type { DocumentKind } from '@dishwasher/domain/documents/document-schemas';
 
 /** The tables come from the simulator's factory settings, so a document agrees with its machine. */
 export async function createDemoDocument(document: {

@@ -1,6 +1,6 @@
+import type { ModelCatalog } from '@dishwasher/domain/models/model-schemas';
 import type { Program } from '../../simulator/model/messages';
 import type { DocumentContent, DocumentSection } from './document-content';
-import type { ModelCatalog } from '@dishwasher/domain/models/model-schemas';
 
 const DAILY_USE: DocumentSection = {
   heading: 'Daily use',

@@ -1,11 +1,11 @@
+import { cycleMessageSchema } from '@dishwasher/domain/protocol/message-schemas';
+import { storeCycles } from '@dishwasher/server/features/haccp/store-cycles';
 import type { HistoryOptions } from '../../control/control-schemas';
 import type { BackendContext } from '../../server/backend-context';
 import type { SimulatedMachine } from '../../simulator/simulated-machine';
 import { backdateOwnership } from '../backdate-machine';
 import { getPairedMachineRow } from '../get-machine-row';
 import { simulateHistory } from './simulate-history';
-import { cycleMessageSchema } from '@dishwasher/domain/protocol/message-schemas';
-import { storeCycles } from '@dishwasher/server/features/haccp/store-cycles';
 
 const SECONDS_PER_DAY = 86_400;
 
