@@ -61,7 +61,7 @@ async function seedCorrectiveActions({ callAsManager }: DemoClients, machineId: 
   for (const { id: cycleId } of failures.items.slice(1)) {
     await callAsManager(haccpEndpoints.addCorrectiveAction, {
       params: { machineId, cycleId },
-      body: { action: 'rewashed', note: 'Let the boiler reheat and washed the rack again.' },
+      body: { action: 'rewashed', note: 'Let the boiler reheat first.' },
     });
   }
 }
