@@ -1,6 +1,6 @@
 import { expireCommands } from '@dishwasher/server/features/commands/expire-commands';
 import { describe, expect, test } from 'vitest';
-import { listInboxTitles } from '../support/accounts';
+import { listInboxTitles, listPushes, registerPushToken } from '../support/accounts';
 import { openEvents } from '../support/live-events';
 import { connectMachine, createPairedMachine } from '../support/machines';
 import { CRITICAL_ALARM, WARNING_ALARM } from '../support/messages';
@@ -82,6 +82,28 @@ describe('results', () => {
     const { body: command } = await sendStart();
     await publishResult(command, 'rejected', 'doorOpen');
     expect(await getCommand(command)).toMatchObject({ state: 'rejected', reason: 'doorOpen' });
+  });
+
+  test.each([
+    ['accepted', 0, 0],
+    ['rejected', 0, 1],
+    ['accepted', 60, 2],
+  ])(
+    'a result of %s after %i seconds leaves the sender %i unread notifications',
+    async (state, seconds, unreadCount) => {
+      const { owner, sendStart, publishResult } = await createCommandContext();
+      const { body: command } = await sendStart();
+      clock.advanceSeconds(seconds);
+      await publishResult(command, state);
+      expect((await owner.get('/notifications/unread-count')).body).toEqual({ unreadCount });
+    },
+  );
+
+  test('an acceptance is pushed to the sender', async () => {
+    const { owner, sendStart, publishResult } = await createCommandContext();
+    const pushToken = await registerPushToken(owner);
+    await publishResult((await sendStart()).body, 'accepted');
+    expect(await listPushes(pushToken)).toMatchObject([{ title: 'Standard started' }]);
   });
 
   test('a repeated result notifies once', async () => {

@@ -86,3 +86,9 @@ test('notifies the owner of an accepted change only', async () => {
   await answerChange('accepted');
   expect(await listInboxTitles(owner)).toEqual(['1 parameter changed']);
 });
+
+test('the owner’s notification of a technician’s change is unread', async () => {
+  const { owner, answerChange } = await createParameterContext();
+  await answerChange('accepted');
+  expect((await owner.get('/notifications/unread-count')).body).toEqual({ unreadCount: 1 });
+});

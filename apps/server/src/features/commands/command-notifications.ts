@@ -24,11 +24,15 @@ export async function announceCommandOutcome(
   const recipientIds = memberIds.filter(
     (id) => id === command.userId || (hasChangedParameters && id === machine.ownerId),
   );
-  await createNotification(transaction, dependencies, recipientIds, {
-    ...content,
-    template: 'commandResult',
-    machineId: machine.id,
-  });
+  // The sender's screen shows an on-time acceptance. One unread record per start would hide the alarms.
+  const readByUserId = command.state === 'accepted' ? command.userId : null;
+  await createNotification(
+    transaction,
+    dependencies,
+    recipientIds,
+    { ...content, template: 'commandResult', machineId: machine.id },
+    { readByUserId },
+  );
 }
 
 function describeAction(

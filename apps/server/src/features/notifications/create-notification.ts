@@ -10,19 +10,32 @@ export type NotificationContent = Omit<
   'id' | 'sequence' | 'userId' | 'createdAt' | 'readAt'
 >;
 
+interface NotificationOptions {
+  shouldPush?: boolean;
+  /** A recipient who already knows of the event. That user's record is stored as read. */
+  readByUserId?: string | null;
+}
+
 /** Writes the inbox records, and one push job per phone of each recipient who has the template enabled. */
 export async function createNotification(
   transaction: Transaction,
   { clock, jobQueue }: Dependencies<'clock' | 'jobQueue'>,
   userIds: string[],
   content: NotificationContent,
-  { shouldPush } = { shouldPush: true },
+  { shouldPush = true, readByUserId }: NotificationOptions = {},
 ): Promise<void> {
   if (userIds.length === 0) return;
   const createdAt = clock.getTime();
   const notifications = await transaction
     .insertInto('notifications')
-    .values(userIds.map((userId) => ({ ...content, userId, createdAt })))
+    .values(
+      userIds.map((userId) => ({
+        ...content,
+        userId,
+        createdAt,
+        readAt: userId === readByUserId ? createdAt : null,
+      })),
+    )
     .returning('id')
     .execute();
   await emitSignals(
