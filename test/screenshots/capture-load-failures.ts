@@ -6,17 +6,18 @@ interface DataScreen {
   /** The prefix of the state names. */
   name: string;
   account: Account;
-  /** The route, which is also the path of the screen's request. */
   path: string;
+  /** The path of the screen's request. Defaults to the route in `path`. */
+  requestPath?: string;
   loadedText: string;
 }
 
 /** Captures a machine's data screen while loading, failed, offline and refused. */
 export async function captureLoadFailures(
   { page, phone, launchApp, quitApp, captureState }: ScenarioContext,
-  { name, account, path, loadedText }: DataScreen,
+  { name, account, path, requestPath = path, loadedText }: DataScreen,
 ) {
-  const pattern = `^GET ${path}`;
+  const pattern = `^GET ${requestPath}`;
   await phone.holdRequests(pattern);
   await launchApp({ account, path });
   await waitForText(page, 'Main kitchen');

@@ -38,7 +38,10 @@ export async function captureRegister({ backend, page, phone, launchApp, capture
     'E-mail': email,
     Password: 'correct horse',
   });
+  await phone.holdRequests('^POST /auth');
   await clickButton(page, 'Create account');
+  await captureState('register-submitting');
+  await phone.resetRequests();
   await waitForText(page, 'already has an account');
   await captureState('register-refused');
   await phone.setNetworkMode('airplane');

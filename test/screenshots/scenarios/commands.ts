@@ -43,15 +43,43 @@ export async function captureRejectedStart(context: ScenarioContext) {
   await captureState('start-not-received');
 }
 
+async function confirmStop({ page, phone }: ScenarioContext) {
+  await clickButton(page, 'Stop');
+  await page.getByRole('alertdialog').waitFor();
+  await phone.pressDialogButton('Stop program');
+}
+
 export async function captureStop(context: ScenarioContext) {
-  const { page, phone, captureState } = context;
-  await openStatus(context, { status: 'washing', holdCommands: true });
+  const { backend, page, phone, captureState } = context;
+  const machine = await openStatus(context, { status: 'washing', holdCommands: true });
   await clickButton(page, 'Stop');
   await page.getByRole('alertdialog').waitFor();
   await captureState('stop-confirm');
   await phone.pressDialogButton('Stop program');
   await waitForText(page, 'Waiting for the machine');
   await captureState('stop-sent');
+  await backend.control.updateMachine(machine.serial, { holdCommands: false });
+  await waitForText(page, 'Program stopped');
+  await captureState('stop-accepted');
+}
+
+export async function captureRejectedStop(context: ScenarioContext) {
+  await openStatus(context, { status: 'washing', faults: { rejectCommands: true } });
+  await confirmStop(context);
+  await waitForText(context.page, 'Refused by the machine');
+  await context.captureState('stop-rejected');
+}
+
+export async function captureUnansweredStop(context: ScenarioContext) {
+  const { backend, page, captureState } = context;
+  const machine = await openStatus(context, { status: 'washing' });
+  await backend.control.updateMachine(machine.serial, { faults: { disconnected: true } });
+  await confirmStop(context);
+  await waitForText(page, 'Reaching the machine');
+  await captureState('stop-pending');
+  await backend.control.advanceClock(60);
+  await waitForText(page, 'expired after 60 seconds');
+  await captureState('stop-expired');
 }
 
 export async function captureUnansweredStart(context: ScenarioContext) {
@@ -62,6 +90,10 @@ export async function captureUnansweredStart(context: ScenarioContext) {
   await clickButton(page, 'Start Standard');
   await waitForText(page, 'Reaching the machine');
   await captureState('start-pending');
+  await clickButton(page, 'Close');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await captureState('start-in-background');
+  await clickButton(page, 'Show progress');
   await backend.control.advanceClock(60);
   await waitForText(page, 'expired after 60 seconds');
   await captureState('start-expired');

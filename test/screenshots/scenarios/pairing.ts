@@ -24,7 +24,15 @@ export async function captureScanner({ backend, page, phone, launchApp, captureS
   await clickButton(page, 'Use my location');
   await waitForText(page, 'Location added');
   await captureState('location-found');
+  await phone.setNetworkMode('airplane');
   await clickButton(page, 'Add machine');
+  await waitForText(page, 'You’re offline');
+  await captureState('details-offline');
+  await phone.setNetworkMode('online');
+  await phone.holdRequests('^POST /pair');
+  await clickButton(page, 'Add machine');
+  await captureState('details-submitting');
+  await phone.resetRequests();
   await waitForText(page, 'already claimed');
   await captureState('already-claimed');
   await clickButton(page, /^Time zone/);

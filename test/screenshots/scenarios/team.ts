@@ -60,6 +60,7 @@ export async function captureManyMachines({ backend, page, launchApp, captureSta
 export async function captureReceivedInvitations({
   backend,
   page,
+  phone,
   launchApp,
   captureState,
 }: ScenarioContext) {
@@ -73,7 +74,15 @@ export async function captureReceivedInvitations({
   const code = await backend.waitForEmailCode(technician.email);
   await captureState('verification');
   await fillFields(page, { '6-digit code': code === '000000' ? '111111' : '000000' });
+  await phone.setNetworkMode('airplane');
   await clickButton(page, 'Confirm and accept');
+  await waitForText(page, 'You’re offline');
+  await captureState('verification-offline');
+  await phone.setNetworkMode('online');
+  await phone.holdRequests('^POST /me/email-verification$');
+  await clickButton(page, 'Confirm and accept');
+  await captureState('verification-submitting');
+  await phone.resetRequests();
   await waitForText(page, 'wrong or has expired');
   await captureState('verification-wrong-code');
   await fillFields(page, { '6-digit code': code });
