@@ -185,6 +185,15 @@ describe('gaps', () => {
     expect(await countCycles()).toMatchObject({ cycleCount: cycles.length, missingCount });
   });
 
+  test('a clock that is set back leaves no gap', async () => {
+    const { machine, countCycles } = await createHaccpContext();
+    clock.advanceSeconds(3600);
+    for (const [index, time] of ['10:00', '10:10', '10:20', '10:05', '10:15', '10:25'].entries()) {
+      await machine.publish('cycles', buildCycle(index + 1, `2026-06-30T${time}:00Z`));
+    }
+    expect(await countCycles()).toMatchObject({ cycleCount: 6, missingCount: 0 });
+  });
+
   test('a backfilled cycle closes the gap on a later day', async () => {
     const { machine, countCycles } = await createHaccpContext();
     await machine.publishCycle(1);

@@ -6,6 +6,13 @@ const SAME_PERIOD = sql`
   other.owner_id = cycle.owner_id and other.machine_id = cycle.machine_id and other.ownership_id = cycle.ownership_id
 `;
 
+const WITHIN_A_DAY = sql`other.started_at between cycle.started_at - interval '1 day' and cycle.started_at + interval '1 day'`;
+
+/** After a counter reset, a stored number can belong to the earlier run, so it fills no gap. */
+const HAS_REPEATED_NUMBER = sql`exists (
+  select from cycles as other where ${SAME_PERIOD} and ${WITHIN_A_DAY} group by other.cycle_number having count(*) > 1
+)`;
+
 function selectPreviousNumber(filter: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`(
     select other.cycle_number from cycles as other
@@ -20,8 +27,8 @@ function selectPreviousNumber(filter: RawBuilder<unknown>): RawBuilder<unknown> 
  * start times of the rows that changed.
  *
  * The count is the difference to the previous cycle's number; a lower number is a counter reset, not a gap.
- * A cycle with an uncertain time is out of order: it fills the gap that contains its number, and does not
- * hide the last cycle with a certain time.
+ * An uncertain time, or a clock that was set back, puts a cycle out of order. It still fills the gap that
+ * contains its number, and an uncertain one does not hide the last cycle with a certain time.
  */
 export async function refreshCycleGaps(transaction: Transaction, insertedIds: string[]): Promise<Date[]> {
   const { rows } = await sql<{ startedAt: Date }>`
@@ -47,7 +54,7 @@ export async function refreshCycleGaps(transaction: Transaction, insertedIds: st
       select cycle.id, case when cycle.cycle_number > cycle.previous_number + 1 then (
         select cycle.cycle_number - lower_number - 1 - (
           select count(distinct other.cycle_number) from cycles as other
-          where ${SAME_PERIOD} and other.is_time_uncertain
+          where ${SAME_PERIOD} and (other.is_time_uncertain or (${WITHIN_A_DAY} and not ${HAS_REPEATED_NUMBER}))
             and other.cycle_number > lower_number and other.cycle_number < cycle.cycle_number
         )
         from (
