@@ -26,8 +26,10 @@ export function buildRequest(
   const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
     encodeURIComponent(String(params[name])),
   );
-  const queryEntries = Object.entries(query).filter(([, value]) => value !== undefined);
-  const search = new URLSearchParams(queryEntries.map(([name, value]) => [name, String(value)])).toString();
+  const queryEntries = Object.entries(query)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]): [string, string] => [name, String(value)]);
+  const search = new URLSearchParams(queryEntries).toString();
   return {
     url: `${apiUrl}${path}${search && `?${search}`}`,
     headers: { ...headers, ...(token !== null && { authorization: `Bearer ${token}` }) },
