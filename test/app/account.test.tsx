@@ -51,6 +51,16 @@ describe('profile', () => {
     });
   });
 
+  test('shows the offline banner on the password form', async () => {
+    const { phone } = await openProfile();
+    await pressButton('Change password');
+    await waitFor(() => expect(phone.getState().storage['query-cache']).toContain('"profile"'));
+
+    phone.setNetworkMode('airplane');
+
+    expect(await screen.findByText(/Offline – data from/)).toBeOnTheScreen();
+  });
+
   test('changes the password', async () => {
     const { manager } = await openProfile();
     await pressButton('Change password');

@@ -1,8 +1,10 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useMachineQuery } from '../../api/machine-queries';
+import { invalidateResources } from '../../api/query-keys';
 import { joinParts } from '../../format/numbers';
 import { QueryView } from '../../shared/query-view';
 import { WriteButton } from '../../shared/write-button';
@@ -32,6 +34,7 @@ type SheetView = 'period' | 'export';
 
 export function HaccpScreen(): ReactElement {
   const router = useRouter();
+  const queryClient = useQueryClient();
   const machineId = useMachineId();
   const today = useSiteToday(machineId);
   const isCompact = useIsCompact();
@@ -46,8 +49,15 @@ export function HaccpScreen(): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const summaryQuery = useCycleSummaryQuery(machineId, period);
   const cyclesQuery = useCyclesQuery(machineId, period, isFailedOnly);
-  const range = summaryQuery.data?.range ?? getPeriodRange(period, today);
+  const currentRange = getPeriodRange(period, today);
+  const range = summaryQuery.data?.range ?? currentRange;
+  const isRangeOutdated = range.to !== currentRange.to;
   const rangeText = formatDayRange(range, today);
+
+  // After a change of time zone, the records can be refetched before the machine with its new offset.
+  useEffect(() => {
+    if (isRangeOutdated) void invalidateResources(queryClient, ['cycles'], machineId);
+  }, [isRangeOutdated, machineId, queryClient]);
 
   function openSheet(view: SheetView): void {
     setSheetView(view);

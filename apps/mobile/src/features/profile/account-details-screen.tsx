@@ -15,6 +15,7 @@ import { FormTextField } from '../../ui/form-text-field';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { getNextFieldProps } from '../../ui/text-field';
+import { ProfileConnectionBanner } from './profile-connection-banner';
 
 export function AccountDetailsScreen(): ReactElement {
   const runtime = useRuntime();
@@ -35,6 +36,7 @@ export function AccountDetailsScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title="Name and company" />
+      <ProfileConnectionBanner />
       <FormContent
         footer={
           <>

@@ -15,6 +15,7 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { getNextFieldProps } from '../../ui/text-field';
+import { ProfileConnectionBanner } from './profile-connection-banner';
 
 export function ChangePasswordScreen(): ReactElement {
   const { control, formState, handleSubmit, setError, setFocus } = useForm({
@@ -34,6 +35,7 @@ export function ChangePasswordScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title="Change password" />
+      <ProfileConnectionBanner />
       <FormContent
         footer={
           <>

@@ -20,7 +20,7 @@ export function DeleteAccountScreen(): ReactElement {
         title="Delete account"
         onBack={canReturnToOffer ? () => setIsExportOffered(true) : undefined}
       />
-      <QueryView query={query} isBannerHidden>
+      <QueryView query={query}>
         {(machines) =>
           isExportOffered && machines.length > 0 ? (
             <ExportOffer machines={machines} onContinue={() => setIsExportOffered(false)} />

@@ -21,6 +21,7 @@ import { Text } from '../../ui/text';
 import { useIsCompact } from '../../ui/theme';
 import { PushDeniedNotice } from '../notifications/push-denied-notice';
 import { usePushPermission } from '../notifications/push-permission';
+import { ProfileConnectionBanner } from './profile-connection-banner';
 import { usePreferences } from './use-preferences';
 
 interface TemplateOption {
@@ -74,6 +75,7 @@ export function NotificationSettingsScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title="Notifications" />
+      <ProfileConnectionBanner />
       <ScrollContent>
         <PushDeniedNotice />
         {status === 'undetermined' && (

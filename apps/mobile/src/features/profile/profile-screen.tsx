@@ -1,4 +1,3 @@
-import { accountEndpoints } from '@dishwasher/domain/accounts/account-endpoints';
 import { TEMPERATURE_SYMBOLS, temperatureUnitSchema } from '@dishwasher/domain/units/temperature';
 import { useRouter } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
@@ -11,9 +10,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../api/runtime-context';
 import { signOut } from '../../api/session';
-import { useApiQuery } from '../../api/use-api-query';
 import { useUser } from '../../api/user-context';
-import { ConnectionBanner } from '../../shared/connection-banner';
 import { ListGroup } from '../../ui/list-group';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
@@ -24,6 +21,7 @@ import { SegmentedControl } from '../../ui/segmented-control';
 import { useIsCompact } from '../../ui/theme';
 import { usePushPermission } from '../notifications/push-permission';
 import { ProfileCard } from './profile-card';
+import { ProfileConnectionBanner } from './profile-connection-banner';
 import { usePreferences } from './use-preferences';
 
 const UNIT_OPTIONS = temperatureUnitSchema.options.map((value) => ({
@@ -38,8 +36,6 @@ export function ProfileScreen(): ReactElement {
   const isCompact = useIsCompact();
   const isPushPermitted = usePushPermission().status === 'granted';
   const [{ temperatureUnit }, changePreferences] = usePreferences();
-  // The session holds the user, so this query supplies only the time for the banner.
-  const { dataUpdatedAt } = useApiQuery('profile', accountEndpoints.getProfile, {});
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await runtime.device.system.requestConfirmation({
@@ -55,7 +51,7 @@ export function ProfileScreen(): ReactElement {
   return (
     <Screen>
       <LargeHeader title="Profile" />
-      {dataUpdatedAt > 0 && <ConnectionBanner dataUpdatedAt={dataUpdatedAt} />}
+      <ProfileConnectionBanner />
       <ScrollContent>
         <ProfileCard />
         <SectionHeader title="Preferences" />
