@@ -36,9 +36,16 @@ export async function captureAccountForms({
   await page.getByText('Your details are saved.').waitFor({ state: 'hidden' });
   await captureState('password-invalid');
   await fillFields(page, { 'Current password': 'not my password', 'New password': 'a brand new password' });
+  await phone.holdRequests('^POST /me/password');
   await clickButton(page, 'Save new password');
+  await captureState('password-submitting');
+  await phone.resetRequests();
   await waitForText(page, 'That isn’t your current password.');
   await captureState('password-refused');
+  await phone.setNetworkMode('airplane');
+  await clickButton(page, 'Save new password');
+  await waitForText(page, 'You’re offline');
+  await captureState('password-offline');
 }
 
 export async function captureDeletion({ backend, page, launchApp, captureState }: ScenarioContext) {
