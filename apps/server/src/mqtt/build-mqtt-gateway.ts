@@ -7,6 +7,7 @@ import type { SignalListener } from '../database/signal-listener';
 import type { Dependencies } from '../dependencies';
 import { addConnectionHooks } from './connection-hooks';
 import { ConnectionRegistry } from './connection-registry';
+import { discardingEmitter } from './discarding-emitter';
 import { addPublishHook } from './publish-hook';
 
 // A payload above MAX_MESSAGE_BYTES is answered on `errors`. A packet above this size closes the connection unread.
@@ -26,7 +27,7 @@ export async function buildMqttGateway(
   signalListener: SignalListener,
 ): Promise<MqttGateway> {
   const { config, logger } = dependencies;
-  const broker = await Aedes.createBroker({ maximumPacketSize: MAX_PACKET_BYTES });
+  const broker = await Aedes.createBroker({ maximumPacketSize: MAX_PACKET_BYTES, mq: discardingEmitter });
   const registry = new ConnectionRegistry(dependencies);
   addConnectionHooks(broker, registry);
   const waitForMessages = addPublishHook(broker, registry, dependencies);

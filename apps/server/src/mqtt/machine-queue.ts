@@ -9,7 +9,8 @@ const MAX_PENDING_BYTES = 4 * 1024 * 1024;
  * at most one message per machine, and a machine that floods delays only itself.
  */
 export class MachineQueue {
-  private lastTask: Promise<unknown> = Promise.resolve();
+  /** Null while the queue is empty, so that an idle machine retains no promise. */
+  private lastTask: Promise<void> | null = null;
   private nextStartMs = 0;
   private pendingCount = 0;
   private pendingBytes = 0;
@@ -19,26 +20,28 @@ export class MachineQueue {
       const message = `over ${MAX_PENDING_MESSAGES} messages or ${MAX_PENDING_BYTES} bytes are unacknowledged`;
       return Promise.reject(new Error(message));
     }
-    this.pendingCount += 1;
-    this.pendingBytes += sizeBytes;
-
-    const task = this.lastTask.then(async () => {
-      try {
-        const delayMs = this.nextStartMs - performance.now();
-        if (delayMs > 0) await delay(delayMs);
-        this.nextStartMs = performance.now() + 1000 / MAX_MESSAGES_PER_SECOND;
-        await runTask();
-      } finally {
-        this.pendingCount -= 1;
-        this.pendingBytes -= sizeBytes;
-      }
-    });
-    // The caller receives the rejection through `task`.
-    this.lastTask = task.catch(() => undefined);
-    return task;
+    this.lastTask = this.runAfterLastTask(sizeBytes, runTask);
+    return this.lastTask;
   }
 
+  /** Never rejects: each task's caller receives its error. */
   async waitUntilIdle(): Promise<void> {
-    await this.lastTask;
+    await this.lastTask?.catch(() => undefined);
+  }
+
+  private async runAfterLastTask(sizeBytes: number, runTask: () => Promise<void>): Promise<void> {
+    this.pendingCount += 1;
+    this.pendingBytes += sizeBytes;
+    try {
+      if (this.lastTask !== null) await this.waitUntilIdle();
+      const delayMs = this.nextStartMs - performance.now();
+      if (delayMs > 0) await delay(delayMs);
+      this.nextStartMs = performance.now() + 1000 / MAX_MESSAGES_PER_SECOND;
+      await runTask();
+    } finally {
+      this.pendingCount -= 1;
+      this.pendingBytes -= sizeBytes;
+      if (this.pendingCount === 0) this.lastTask = null;
+    }
   }
 }

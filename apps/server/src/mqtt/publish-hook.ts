@@ -17,8 +17,11 @@ export function addPublishHook(
   const queues = new Map<string, MachineQueue>();
 
   function getQueue(machineId: string): MachineQueue {
-    const queue = queues.get(machineId) ?? new MachineQueue();
-    queues.set(machineId, queue);
+    let queue = queues.get(machineId);
+    if (queue === undefined) {
+      queue = new MachineQueue();
+      queues.set(machineId, queue);
+    }
     return queue;
   }
 

@@ -17,9 +17,12 @@ const codeSchema = createTextSchema(40).min(1);
 const counterReadingSchema = createReadingSchema(0, 1e12);
 
 function omitUnknownCounts(counts: Record<string, number | null>): Record<string, number> {
-  return Object.fromEntries(
-    Object.entries(counts).filter((entry): entry is [string, number] => entry[1] !== null),
-  );
+  const knownCounts: Record<string, number> = {};
+  for (const programId in counts) {
+    const count = counts[programId];
+    if (typeof count === 'number') knownCounts[programId] = count;
+  }
+  return knownCounts;
 }
 
 const totalizerReadingSchema = z.object({
@@ -38,7 +41,9 @@ export type TotalizerReading = z.output<typeof totalizerReadingSchema>;
 export const telemetryMessageSchema = z.object({
   serial: z.string().max(100),
   ts: machineTimeSchema,
-  status: z.string().transform((status) => machineStatusSchema.safeParse(status).data ?? 'unknown'),
+  status: z
+    .string()
+    .transform((status) => machineStatusSchema.options.find((option) => option === status) ?? 'unknown'),
   tankTempC: temperatureReadingSchema,
   rinseTempC: temperatureReadingSchema,
   detergentPct: percentReadingSchema,
