@@ -8,7 +8,7 @@ const DAY_MS = 24 * HOUR_MS;
 
 /** Returns `1:12`. */
 export function formatMinutesSeconds(totalSeconds: number): string {
-  const seconds = Math.max(Math.ceil(totalSeconds), 0);
+  const seconds = Math.max(Math.round(totalSeconds), 0);
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 

@@ -31,7 +31,7 @@ export function StatusCard({ machine, displayedStatus }: StatusCardProps): React
   const { label, icon, tone } = getStatusAppearance(displayedStatus);
   const cycleSpan = getCycleSpan(machine, displayedStatus);
   const { headline, detail } = getStatusSummary(machine, displayedStatus);
-  const detailText = cycleSpan ? describeCycle(machine) : detail;
+  const detailText = cycleSpan ? describeCycle(machine, isCompact) : detail;
   return (
     <Column gap="lg" style={styles.card}>
       <GradientBackground tone={getGradientTone(machine, displayedStatus)} />
@@ -81,10 +81,11 @@ function getGradientTone(
   return status === 'alarm' || hasCriticalAlarm(machine) ? 'critical' : 'accent';
 }
 
-function describeCycle(machine: CachedMachine): string {
+function describeCycle(machine: CachedMachine, isCompact: boolean): string {
   const { cycleEndsAt, utcOffsetMinutes } = machine;
   const endText = cycleEndsAt && `ends\u00a0${getSiteClock(cycleEndsAt, utcOffsetMinutes).format('HH:mm')}`;
-  return joinParts(getCurrentProgram(machine)?.name, endText);
+  const parts = [getCurrentProgram(machine)?.name, endText];
+  return isCompact ? parts.join('\n') : joinParts(...parts);
 }
 
 function CycleRing({
