@@ -158,6 +158,18 @@ describe('release', () => {
     expect((await sendPairingRequest(owner, machine)).body.today.cycleCount).toBe(1);
   });
 
+  test('the counts of the same owner include a cycle that arrived after the release', async () => {
+    const { owner, machine } = await createReleasedMachine();
+    await machine.publish('cycles', buildCycle(2, '2026-06-30T10:00:05Z'));
+    expect((await sendPairingRequest(owner, machine)).body.today.cycleCount).toBe(2);
+  });
+
+  test('pairing again in another time zone regroups the counts', async () => {
+    const { owner, machine } = await createReleasedMachine();
+    const { body } = await sendPairingRequest(owner, machine, { timeZone: 'Pacific/Kiritimati' });
+    expect(body.today).toMatchObject({ day: '2026-07-01', cycleCount: 1 });
+  });
+
   test('a new owner is not notified of a late result of an earlier command', async () => {
     const { machine, technician, owner } = await createMachineWithTechnician();
     const { body: command } = await sendParameterChange(technician, machine);

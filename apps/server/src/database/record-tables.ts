@@ -111,6 +111,8 @@ export interface CorrectiveActionsTable extends SequencedRow {
 
 export interface CycleDaysTable extends CycleCounts {
   machineId: string;
+  ownerId: string;
+  timeZone: string;
   day: string;
   /** Cycle counts by program name. */
   programCounts: Record<string, number>;

@@ -116,9 +116,11 @@ export const recordsMigration: Migration = {
       create index on corrective_actions (cycle_id);
       create index on corrective_actions (author_id);
 
-      -- Derived from the current owner's cycles, by day in the machine's time zone.
+      -- Derived from the latest owner's cycles, by day in time_zone.
       create table cycle_days (
         machine_id uuid not null references machines,
+        owner_id uuid not null references users on delete cascade,
+        time_zone text not null,
         day date not null,
         cycle_count integer not null,
         passed_count integer not null,
@@ -138,6 +140,7 @@ export const recordsMigration: Migration = {
         energy_sum_kwh float8 not null,
         primary key (machine_id, day)
       );
+      create index on cycle_days (owner_id);
     `.execute(database);
   },
 };

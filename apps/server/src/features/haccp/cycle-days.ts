@@ -16,15 +16,26 @@ export async function refreshCycleDays(
   ]);
 }
 
-/** Recomputes all `cycle_days` rows of a locked machine, after its owner or time zone has changed. */
+export async function deleteCycleDays(transaction: Transaction, machineId: string): Promise<void> {
+  await transaction.deleteFrom('cycleDays').where('machineId', '=', machineId).execute();
+}
+
+/** Recomputes all `cycle_days` rows of a locked machine, unless they are for its owner and time zone. */
 export async function rebuildCycleDays(transaction: Transaction, machine: OwnedMachine): Promise<void> {
-  await transaction.deleteFrom('cycleDays').where('machineId', '=', machine.id).execute();
+  const storedDay = await transaction
+    .selectFrom('cycleDays')
+    .select(['ownerId', 'timeZone'])
+    .where('machineId', '=', machine.id)
+    .limit(1)
+    .executeTakeFirst();
+  if (storedDay?.ownerId === machine.ownerId && storedDay.timeZone === machine.timeZone) return;
+
+  await deleteCycleDays(transaction, machine.id);
   const { firstTime, lastTime } = await selectCycles(transaction, machine)
     .select(({ fn }) => [
       fn.min<Date | null>('startedAt').as('firstTime'),
       fn.max<Date | null>('startedAt').as('lastTime'),
     ])
-
     .executeTakeFirstOrThrow();
   if (firstTime === null || lastTime === null) return;
   await aggregateDays(
@@ -49,11 +60,12 @@ async function aggregateDays(transaction: Transaction, machine: OwnedMachine, da
     .execute();
   await sql`
     insert into cycle_days (
-      machine_id, day, program_counts, cycle_count, passed_count, failed_count, incomplete_count, exempt_count,
+      machine_id, owner_id, time_zone, day, program_counts,
+      cycle_count, passed_count, failed_count, incomplete_count, exempt_count,
       uncorrected_count, missing_count, min_wash_temp_c, min_rinse_temp_c,
       load_count, load_sum_pct, water_count, water_sum_l, energy_count, energy_sum_kwh
     )
-    select ${machine.id}, bounds.day,
+    select ${machine.id}, ${machine.ownerId}, ${machine.timeZone}, bounds.day,
       (
         select jsonb_object_agg(program_name, cycle_count)
         from (select program_name, count(*) as cycle_count from ${cyclesOfDay} group by program_name) as programs

@@ -5,7 +5,7 @@ import { emitMachineChange } from '../../database/signals';
 import type { Dependencies } from '../../dependencies';
 import { isOwned, lockMachine } from '../machines/machine-access';
 import { countCyclesTowardMaintenance } from '../maintenance/maintenance-counter';
-import { refreshCycleDays } from './cycle-days';
+import { deleteCycleDays, refreshCycleDays } from './cycle-days';
 import { refreshCycleGaps } from './cycle-gaps';
 import { createCycleRowBuilder, type CycleRow } from './cycle-rows';
 import { notifyOfFailures } from './failure-notifications';
@@ -49,8 +49,13 @@ export async function storeCycles(
     transaction,
     insertedRows.map(({ id }) => id),
   );
+  if (!isOwned(machine)) {
+    // A late cycle of the previous owner outdates the rows that were kept for a repeated pairing.
+    if (insertedRows.some(({ ownerId }) => ownerId !== null)) await deleteCycleDays(transaction, machineId);
+    return;
+  }
   const visibleRows = insertedRows.filter(({ ownerId }) => ownerId === machine.ownerId);
-  if (!isOwned(machine) || visibleRows.length === 0) return;
+  if (visibleRows.length === 0) return;
 
   const startTimes = visibleRows.map(({ startedAt }) => startedAt);
   await refreshCycleDays(transaction, machine, [...startTimes, ...changedGapTimes]);

@@ -55,7 +55,7 @@ export async function releaseMachine(
     .where('machineId', '=', machineId)
     .where('endedAt', 'is', null)
     .execute();
-  for (const table of ['alarmPushes', 'chemicalLevels', 'cycleDays'] as const) {
+  for (const table of ['alarmPushes', 'chemicalLevels'] as const) {
     await transaction.deleteFrom(table).where('machineId', '=', machineId).execute();
   }
   await transaction.updateTable('machines').set(UNCLAIMED_COLUMNS).where('id', '=', machineId).execute();
