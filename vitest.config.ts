@@ -2,6 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // The default is one worker on two cores, although the tests mostly wait for PostgreSQL and child processes.
+    maxWorkers: 3,
     projects: [
       {
         test: {

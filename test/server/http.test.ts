@@ -1,5 +1,9 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
 import { anonymousClient, createManager } from '../support/accounts';
+import { ports, restartServer, server } from '../support/test-server';
 
 const JSON_HEADER = { 'content-type': 'application/json' };
 
@@ -39,4 +43,19 @@ test('OpenAPI describes a request body from its schema', async () => {
     'serial',
     'code',
   ]);
+});
+
+test('a shutdown answers the request in progress and then closes its keep-alive connection', async () => {
+  const socket = connect(ports.httpPort, '127.0.0.1');
+  socket.write(
+    'POST /auth/sign-in HTTP/1.1\r\nHost: test\r\nContent-Type: application/json\r\nContent-Length: 2\r\n\r\n{',
+  );
+  await once(server.http.server, 'request');
+
+  const restart = restartServer();
+  await expect.poll(() => server.http.server.listening).toBe(false);
+  socket.write('}');
+
+  expect(await text(socket)).toContain('HTTP/1.1 400');
+  await restart;
 });

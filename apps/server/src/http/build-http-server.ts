@@ -13,6 +13,7 @@ import { ROUTES } from './routes';
 
 const MAX_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 /** Many clients send the JSON content type with every request. Fastify's parser refuses it without content. */
 function allowEmptyJsonBody(app: FastifyInstance): void {
@@ -47,6 +48,13 @@ export async function buildHttpServer(
   });
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  app.addHook('preClose', (done) => {
+    // Node closes only the connections that are idle now. One with a request in progress would stay open after it.
+    const timer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
+    app.server.once('close', () => clearInterval(timer));
     done();
   });
 
