@@ -69,15 +69,23 @@ async function deleteAccount(account) {
 
 test('the purge leaves a manager’s e-mail, name, company and site in no table', async () => {
   const { owner } = await createRecords({
-    ownerFields: { email: 'zyx-owner@example.com', name: 'zyx name', company: 'zyx company' },
-    siteFields: { nickname: 'zyx nickname', siteName: 'zyx site', siteAddress: 'zyx street' },
+    ownerFields: {
+      email: 'deleted-owner-owner@example.com',
+      name: 'deleted-owner name',
+      company: 'deleted-owner company',
+    },
+    siteFields: {
+      nickname: 'deleted-owner nickname',
+      siteName: 'deleted-owner site',
+      siteAddress: 'deleted-owner street',
+    },
   });
-  expect(await listTablesContaining('zyx')).toContain('public.machines');
+  expect(await listTablesContaining('deleted-owner')).toContain('public.machines');
 
   await deleteAccount(owner);
   await waitForJobs();
 
-  expect(await listTablesContaining('zyx')).toEqual([]);
+  expect(await listTablesContaining('deleted-owner')).toEqual([]);
 });
 
 test('the purge deletes a manager’s records', async () => {
@@ -92,11 +100,11 @@ test('the purge deletes a manager’s records', async () => {
 
 test('the purge leaves a technician’s e-mail and name in no table', async () => {
   const { technician } = await createRecords({
-    technicianFields: { email: 'wvu@example.com', name: 'wvu name' },
+    technicianFields: { email: 'deleted-technician@example.com', name: 'deleted-technician name' },
   });
   await deleteAccount(technician);
   await waitForJobs();
-  expect(await listTablesContaining('wvu')).toEqual([]);
+  expect(await listTablesContaining('deleted-technician')).toEqual([]);
 });
 
 test('a deleted technician’s entries stay without the name', async () => {
